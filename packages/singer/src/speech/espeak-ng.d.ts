@@ -1,0 +1,20 @@
+declare module '@echogarden/espeak-ng-emscripten' {
+    interface SpeechEvent {
+        type: string;
+        id?: string | number;
+        /** Milliseconds. */
+        audio_position: number;
+    }
+    export interface Engine {
+        /** 0 on success. On failure the previous voice silently stays selected. */
+        set_voice(name: string): number;
+        set_rate(wordsPerMinute: number): void;
+        set_pitch(percent: number): void;
+        set_range(percent: number): void;
+        /** Reads SSML and `[[phonemes]]`. The callback returns true to stop. */
+        synthesize(text: string, onChunk: (pcm: Int16Array, events: SpeechEvent[]) => boolean): void;
+        /** Reads plain text only. */
+        synthesize_ipa(text: string): { ipa: string };
+    }
+    export default function init(): Promise<{ eSpeakNGWorker: new () => Engine }>;
+}
