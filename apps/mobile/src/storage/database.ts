@@ -1,0 +1,143 @@
+// The stored records. Steps run one at a time, each on the latest records, and each is stored whole or not at all.
+import type { Moment } from '@song/core/progress/calendar';
+import { type Change, combineChanges, isEmptyChange } from '@song/core/records/change';
+import { encodeChange } from '@song/core/records/codec';
+import { applyChange, type Library } from '@song/core/records/library';
+
+import type { KeyValueStore, Write } from './key-value-store';
+import { MANIFEST_KEY, MAX_VALUE_LENGTH, placeOfKey, type Shelf } from './layout';
+import { foldIntoPages } from './pages';
+import { planErase, planRepair } from './repair';
+import { nextJournalKey, readSnapshot, type Snapshot, withEntry } from './snapshot';
+
+/** All that Home needs. */
+const START_SHELVES: Shelf[] = ['profile', 'preferences', 'songs', 'days', 'standings'];
+
+export interface DatabaseEvent {
+    snapshot: Snapshot;
+    /** What this tab has just stored; null when records were only read. */
+    change: Change | null;
+}
+
+export class Database {
+    private snapshot: Snapshot | null = null;
+    private queue: Promise<unknown> = Promise.resolve();
+    private readonly listeners = new Set<(event: DatabaseEvent) => void>();
+
+    constructor(private readonly store: KeyValueStore) {
+        // A failure here comes up again, and is shown, with this tab's next read or save.
+        store.onOutsideWrite(() => void this.read().catch(() => undefined));
+    }
+
+    subscribe(listener: (event: DatabaseEvent) => void): () => void {
+        this.listeners.add(listener);
+        return () => this.listeners.delete(listener);
+    }
+
+    /** The latest records, with `shelves` loaded besides those that Home needs. */
+    read(shelves: readonly Shelf[] = []): Promise<Library> {
+        return this.inTurn(async () => (await this.refresh(shelves)).library);
+    }
+
+    /** The latest records with every log, for a backup or a first sync. */
+    readAll(): Promise<Library> {
+        return this.inTurn(async () => {
+            const { manifest } = await this.refresh([]);
+            return (await this.refresh(['items', 'cards', ...(Object.keys(manifest.pages) as Shelf[])])).library;
+        });
+    }
+
+    /** Stores what `step` returns. If another tab writes first, `step` runs again on the newer records. */
+    transact(shelves: readonly Shelf[], step: (library: Library) => Change): Promise<void> {
+        return this.inTurn(async () => {
+            for (;;) {
+                const snapshot = await this.refresh(shelves);
+                const change = step(snapshot.library);
+                if (isEmptyChange(change)) {
+                    return;
+                }
+                const next = await this.append(snapshot, change);
+                if (next) {
+                    return this.publish(next, change);
+                }
+            }
+        });
+    }
+
+    /** Folds the journal into the pages, which keeps start-up short. */
+    compact(): Promise<void> {
+        return this.inTurn(async () => {
+            const snapshot = await this.refresh([]);
+            const next = snapshot.journal.length > 0 ? await this.fold(snapshot, {}) : null;
+            if (next) {
+                this.publish({ ...next, library: snapshot.library }, null);
+            }
+        });
+    }
+
+    repair(moment: Moment): Promise<void> {
+        return this.restart(() => planRepair(this.store, moment));
+    }
+
+    erase(): Promise<void> {
+        return this.restart(() => planErase(this.store));
+    }
+
+    private inTurn<T>(task: () => Promise<T>): Promise<T> {
+        const result = this.queue.then(task);
+        this.queue = result.catch(() => undefined);
+        return result;
+    }
+
+    private publish(snapshot: Snapshot, change: Change | null): void {
+        this.snapshot = snapshot;
+        this.listeners.forEach((listener) => listener({ snapshot, change }));
+    }
+
+    private async refresh(shelves: readonly Shelf[]): Promise<Snapshot> {
+        const snapshot = await readSnapshot(this.store, this.snapshot, [...START_SHELVES, ...shelves]);
+        if (snapshot !== this.snapshot) {
+            this.publish(snapshot, null);
+        }
+        return snapshot;
+    }
+
+    private writeOver(snapshot: Snapshot, set: Write['set'], remove: string[] = []): Promise<boolean> {
+        const expect: Write['expect'] = [
+            [MANIFEST_KEY, snapshot.manifestText],
+            [nextJournalKey(snapshot), null],
+        ];
+        return this.store.write({ expect, set, remove });
+    }
+
+    /** Null when another tab got there first. A change too large for one value goes straight into pages. */
+    private async append(snapshot: Snapshot, change: Change): Promise<Snapshot | null> {
+        const text = encodeChange(change);
+        if (text.length > MAX_VALUE_LENGTH) {
+            return this.fold(snapshot, change);
+        }
+        const written = await this.writeOver(snapshot, [[nextJournalKey(snapshot), text]]);
+        return written ? withEntry(snapshot, change) : null;
+    }
+
+    private async fold(snapshot: Snapshot, change: Change): Promise<Snapshot | null> {
+        const changes = combineChanges([...snapshot.journal, change]);
+        const { manifest, set } = await foldIntoPages(this.store, snapshot.manifest, changes);
+        const inUse = new Set(Object.values(manifest.pages).flat());
+        const unused = (await this.store.keys()).filter((key) => placeOfKey(key) && !inUse.has(key));
+        if (!(await this.writeOver(snapshot, set, unused))) {
+            return null;
+        }
+        const library = applyChange(snapshot.library, change);
+        return { ...snapshot, manifest, manifestText: JSON.stringify(manifest), journal: [], library };
+    }
+
+    private restart(plan: () => Promise<Write>): Promise<void> {
+        return this.inTurn(async () => {
+            await this.store.write(await plan());
+            const shelves = [...(this.snapshot?.shelves ?? [])];
+            this.snapshot = null;
+            await this.refresh(shelves);
+        });
+    }
+}
