@@ -5,6 +5,7 @@ import type { Preferences } from '@song/core/records/preferences';
 import type { Day } from '@song/core/records/schema';
 
 import type { LoadFailure } from '@/storage/errors';
+import type { Snapshot } from '@/storage/snapshot';
 
 import { currentMoment } from './clock';
 
@@ -21,6 +22,11 @@ export interface LibraryState {
 }
 
 export const libraryUpdated = createAction<Partial<LibraryState>>('library/updated');
+
+export function recordsRead({ library, shelves }: Snapshot) {
+    const wordsReady = shelves.has('items') && shelves.has('cards');
+    return libraryUpdated({ records: library, wordsReady, today: currentMoment().today });
+}
 
 export const dismissSaveError = () => libraryUpdated({ saveError: null });
 

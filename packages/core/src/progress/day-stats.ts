@@ -1,6 +1,6 @@
 // Keeps each day's record in step with the goal, the known words and the review logs.
 import { type Change, stampAfter } from '../records/change';
-import { groupBy, type Library, live } from '../records/library';
+import { type Library, live } from '../records/library';
 import { DAILY_GOAL, type Day, type DayStat } from '../records/schema';
 import { countKnown } from '../vocabulary/standings';
 import { type Moment, monthOf } from './calendar';
@@ -43,20 +43,28 @@ export function touchToday(library: Library, change: Change, { now, today }: Mom
     return unchanged ? [] : [day];
 }
 
+/** A day's count is of these: a card graded twice counts once. */
+export function cardsGradedOn(library: Library, date: Day): Set<string> {
+    const cardIds = new Set<string>();
+    for (const log of library.logs.get(monthOf(date))?.values() ?? []) {
+        if (log.date === date && live(log)) {
+            cardIds.add(log.cardId);
+        }
+    }
+    return cardIds;
+}
+
 /** The records of those `dates` whose logs no longer agree with them. A recount is no edit, and keeps the stamp. */
 export function recountDays(library: Library, dates: Iterable<Day>, now: number): DayStat[] {
-    return [...groupBy(dates, monthOf)].flatMap(([month, datesOfMonth]) => {
-        const logsByDate = groupBy(library.logs.get(month)?.values() ?? [], (log) => log.date);
-        return datesOfMonth.flatMap((date) => {
-            const stored = library.days.get(date);
-            // A day whose logs arrived before its record gets a stand-in that any real record beats.
-            const day = stored ?? { ...openDay(library, date, now), updatedAt: 0 };
-            const cardsReviewed = new Set((logsByDate.get(date) ?? []).filter(live).map((log) => log.cardId)).size;
-            const goalMet = cardsReviewed >= goalOf(day);
-            const metGoal = goalMet ? goalOf(day) : day.metGoal;
-            const unchanged =
-                stored?.cardsReviewed === cardsReviewed && stored.goalMet === goalMet && stored.metGoal === metGoal;
-            return unchanged ? [] : [{ ...day, cardsReviewed, goalMet, metGoal }];
-        });
+    return [...dates].flatMap((date) => {
+        const stored = library.days.get(date);
+        // A day whose logs arrived before its record gets a stand-in that any real record beats.
+        const day = stored ?? { ...openDay(library, date, now), updatedAt: 0 };
+        const cardsReviewed = cardsGradedOn(library, date).size;
+        const goalMet = cardsReviewed >= goalOf(day);
+        const metGoal = goalMet ? goalOf(day) : day.metGoal;
+        const unchanged =
+            stored?.cardsReviewed === cardsReviewed && stored.goalMet === goalMet && stored.metGoal === metGoal;
+        return unchanged ? [] : [{ ...day, cardsReviewed, goalMet, metGoal }];
     });
 }

@@ -31,23 +31,47 @@ export function undoOf(library: Library, change: Change): Undo {
     };
 }
 
+/** Several undos, latest first, as one. */
+export function combineUndos(undos: readonly Undo[]): Undo {
+    return {
+        songs: undos.flatMap(({ songs }) => songs),
+        items: undos.flatMap(({ items }) => items),
+        cards: undos.flatMap(({ cards }) => cards),
+        logs: undos.flatMap(({ logs }) => logs),
+    };
+}
+
 /** Puts back only the fields that the revision changed, so an edit made since then to another field stays. */
-function revert<T extends Undoable>(table: ReadonlyMap<string, T>, { before, after }: Revision<T>, now: number): T {
-    const current = table.get(after.id) ?? after;
+function revert<T extends Undoable>(current: T, { before, after }: Revision<T>, now: number): T {
     const restored = { ...current, deletedAt: before ? current.deletedAt : now };
     const changed = Object.entries(before ?? {}).filter(([key, value]) => value !== after[key as keyof T]);
     return { ...restored, ...Object.fromEntries(changed), updatedAt: stampAfter(current, now) };
 }
 
+function revertAll<T extends Undoable>(table: ReadonlyMap<string, T>, all: Revision<T>[], now: number): T[] {
+    const reverted = new Map<string, T>();
+    for (const revision of all) {
+        const { id } = revision.after;
+        reverted.set(id, revert(reverted.get(id) ?? table.get(id) ?? revision.after, revision, now));
+    }
+    return [...reverted.values()];
+}
+
 export function applyUndo(library: Library, undo: Undo, now: number): Change {
+    const learnerDeleted = new Set(
+        undo.items
+            .filter(({ before }) => before?.deletedAt && before.changedBy === 'learner')
+            .map(({ after }) => after.id),
+    );
+    // A new card needs no undoing: it leaves play with its item's rating.
+    const changedCards = undo.cards.filter(({ before }) => before);
     return {
-        songs: undo.songs.map((revision) => revert(library.songs, revision, now)),
-        items: undo.items.map((revision): VocabItem => {
-            const restoresDeletion = revision.before?.deletedAt && revision.before.changedBy === 'learner';
-            return { ...revert(library.items, revision, now), changedBy: restoresDeletion ? 'learner' : 'undo' };
-        }),
-        // A new card needs no undoing: it leaves play with its item's rating.
-        cards: undo.cards.filter(({ before }) => before).map((revision) => revert(library.cards, revision, now)),
+        songs: revertAll(library.songs, undo.songs, now),
+        items: revertAll(library.items, undo.items, now).map((item) => ({
+            ...item,
+            changedBy: learnerDeleted.has(item.id) ? 'learner' : 'undo',
+        })),
+        cards: revertAll(library.cards, changedCards, now),
         logs: undo.logs.map((log) => ({ ...log, updatedAt: stampAfter(findLog(library, log), now), deletedAt: now })),
     };
 }

@@ -2,7 +2,7 @@
 import type { Language } from '../language';
 import type { VocabItem } from '../records/schema';
 import type { Lemma, Line, WordToken } from '../song/schema';
-import { lemmaId } from '../text/lemma-id';
+import { foldForm } from '../text/fold';
 
 interface InLine {
     line: Line;
@@ -29,7 +29,7 @@ export interface SungPhrase extends InLine {
 const PHRASE_MARK = '“';
 
 export function phraseId(lang: Language, text: string): string {
-    return lemmaId(lang, text.replace(/\s+/g, ' ')).replace(':', `:${PHRASE_MARK}`);
+    return `${lang}:${PHRASE_MARK}${foldForm(text, lang).replace(/\s+/g, ' ')}`;
 }
 
 export function isPhraseId(id: string): boolean {
@@ -96,4 +96,17 @@ export function phraseItem(phrase: SungPhrase, now: number): VocabItem {
         changedBy: 'learner',
         ...sourceOf(phrase, [{ offset, length: text.length }], now),
     };
+}
+
+/** The item's line in pieces, each either the word itself or the text around it. */
+export function splitLine({ text, spans }: VocabItem['line']): { text: string; isWord: boolean }[] {
+    const pieces = [];
+    let position = 0;
+    for (const { offset, length } of spans) {
+        pieces.push({ text: text.slice(position, offset), isWord: false });
+        position = offset + length;
+        pieces.push({ text: text.slice(offset, position), isWord: true });
+    }
+    pieces.push({ text: text.slice(position), isWord: false });
+    return pieces.filter((piece) => piece.text !== '');
 }

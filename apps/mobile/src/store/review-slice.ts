@@ -1,0 +1,113 @@
+// The round of review in progress. It waits here while the learner visits a song or another tab.
+import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '@song/core/language';
+import { cardsGradedOn } from '@song/core/progress/day-stats';
+import type { Grade } from '@song/core/records/schema';
+import { combineUndos } from '@song/core/records/undo';
+import {
+    beginRound,
+    finishRound,
+    lastGraded,
+    moveBy,
+    pickCards,
+    recordGrade,
+    reopenTurn,
+    type Round,
+    undosFrom,
+} from '@song/core/scheduling/round';
+import { answerCard } from '@song/core/scheduling/scheduler';
+
+import { commit, type Save } from './commit';
+import type { AppThunk, RootState } from './create-store';
+import { loadWords, refreshToday, undo } from './library-thunks';
+import { selectCardsInPlay, selectPreferences, selectTargetLang, selectToday } from './selectors';
+
+interface ReviewState {
+    round: Round | null;
+    lang: Language | null;
+    /** The card on screen shows its answer. */
+    revealed: boolean;
+    /** A grade or an undo is being stored, and the round holds still. */
+    saving: boolean;
+}
+
+const initialState: ReviewState = { round: null, lang: null, revealed: false, saving: false };
+
+const slice = createSlice({
+    name: 'review',
+    initialState,
+    reducers: {
+        reviewUpdated: (state, { payload }: PayloadAction<Partial<ReviewState>>) => ({ ...state, ...payload }),
+    },
+});
+const { reviewUpdated } = slice.actions;
+
+export const reviewReducer = slice.reducer;
+
+/** A round belongs to the language it was started in. */
+export const selectRound = (state: RootState) =>
+    state.review.lang === selectTargetLang(state) ? state.review.round : null;
+
+export const revealCard = () => reviewUpdated({ revealed: true });
+export const closeRound = () => reviewUpdated(initialState);
+
+export const gradeCard = (cardId: string, grade: Grade): Save =>
+    commit((library, moment) => answerCard(library, { cardId, grade, logId: nanoid(12) }, moment));
+
+export function startRound(): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        dispatch(refreshToday());
+        await dispatch(loadWords());
+        const state = getState();
+        const { reviewLevels: levels, reviewSize: size } = selectPreferences(state);
+        const today = selectToday(state);
+        const gradedToday = cardsGradedOn(state.library.records, today);
+        const cardIds = pickCards(selectCardsInPlay(state), { levels, size, today, gradedToday });
+        const round = cardIds.length > 0 ? beginRound(cardIds) : null;
+        dispatch(reviewUpdated({ round, lang: selectTargetLang(state), revealed: false }));
+    };
+}
+
+function moveRound(move: (round: Round) => Round | null): AppThunk {
+    return (dispatch, getState) => {
+        const { round, saving } = getState().review;
+        if (round && !saving) {
+            dispatch(reviewUpdated({ round: move(round), revealed: false }));
+        }
+    };
+}
+
+export const swipeCard = (step: 1 | -1) => moveRound((round) => moveBy(round, step));
+
+/** A round with no grades has nothing to sum up. */
+export const leaveRound = () => moveRound((round) => (lastGraded(round) === -1 ? null : finishRound(round)));
+
+/** The round moves on only once the grade is stored. */
+export function gradeTurn(grade: Grade): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const { round, saving } = getState().review;
+        const turn = round?.turns[round.position];
+        if (!round || !turn || turn.answer || saving) {
+            return;
+        }
+        dispatch(reviewUpdated({ saving: true }));
+        const stored = await dispatch(gradeCard(turn.cardId, grade));
+        const moved = stored && { round: recordGrade(round, round.position, grade, stored), revealed: false };
+        dispatch(reviewUpdated({ ...moved, saving: false }));
+    };
+}
+
+/** Takes back the grade of turn `index`, by default the last one given, and shows that card again. */
+export function undoTurn(index?: number): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        const { round, saving } = getState().review;
+        const at = index ?? (round ? lastGraded(round) : -1);
+        if (!round?.turns[at]?.answer || saving) {
+            return;
+        }
+        dispatch(reviewUpdated({ saving: true }));
+        const stored = await dispatch(undo(combineUndos(undosFrom(round, at))));
+        const moved = stored && { round: reopenTurn(round, at), revealed: true };
+        dispatch(reviewUpdated({ ...moved, saving: false }));
+    };
+}
