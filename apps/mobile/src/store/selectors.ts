@@ -9,9 +9,9 @@ import { familiarShare, isFamiliar, languageOfId } from '@song/core/vocabulary/s
 
 import type { RootState } from './create-store';
 
+export const derive = createSelector.withTypes<RootState>();
 /** Remembers the last result only, so that nothing holds on to earlier states of a large table. */
-const derive = createSelector.withTypes<RootState>();
-const lastOnly = { memoize: lruMemoize, argsMemoize: lruMemoize };
+export const lastOnly = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 export const selectLibraryStatus = (state: RootState) => state.library.status;
 export const selectLoadFailure = (state: RootState) => state.library.loadFailure;

@@ -1,4 +1,5 @@
 // Saving words and phrases.
+import { combineChanges } from '@song/core/records/change';
 import type { Rating } from '@song/core/records/schema';
 import { addHeard, addPhrase, rate, removeItem, setMeaning, type WordTarget } from '@song/core/vocabulary/edits';
 import type { SungPhrase, SungWord } from '@song/core/vocabulary/items';
@@ -9,6 +10,10 @@ export const rateWords = (targets: readonly WordTarget[], rating: Rating): Save 
     commit((library, moment) => rate(library, targets, rating, moment));
 
 export const rateWord = (target: WordTarget, rating: Rating): Save => rateWords([target], rating);
+
+/** Saved words, each to its own rating, in one step. */
+export const rateEach = (words: readonly { id: string; rating: Rating }[]): Save =>
+    commit((library, moment) => combineChanges(words.map(({ id, rating }) => rate(library, [id], rating, moment))));
 
 export const savePhrase = (phrase: SungPhrase, meaning = ''): Save =>
     commit((library, moment) => addPhrase(library, phrase, meaning, moment));

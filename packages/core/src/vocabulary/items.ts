@@ -97,16 +97,3 @@ export function phraseItem(phrase: SungPhrase, now: number): VocabItem {
         ...sourceOf(phrase, [{ offset, length: text.length }], now),
     };
 }
-
-/** The item's line in pieces, each either the word itself or the text around it. */
-export function splitLine({ text, spans }: VocabItem['line']): { text: string; isWord: boolean }[] {
-    const pieces = [];
-    let position = 0;
-    for (const { offset, length } of spans) {
-        pieces.push({ text: text.slice(position, offset), isWord: false });
-        position = offset + length;
-        pieces.push({ text: text.slice(offset, position), isWord: true });
-    }
-    pieces.push({ text: text.slice(position), isWord: false });
-    return pieces.filter((piece) => piece.text !== '');
-}
