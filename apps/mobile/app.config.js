@@ -1,0 +1,49 @@
+// APP_VARIANT picks the build, so that all three can sit on one phone.
+const { version } = require('./package.json');
+
+const VARIANTS = {
+    development: { label: ' (Dev)', suffix: '.dev' },
+    preview: { label: ' (Preview)', suffix: '.preview' },
+    production: { label: '', suffix: '' },
+};
+const variant = VARIANTS[process.env.APP_VARIANT ?? 'production'];
+if (!variant) {
+    throw new Error(`APP_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}`);
+}
+const appId = `com.example.songlanguagelearning${variant.suffix}`;
+const BRAND = '#1572cc';
+
+module.exports = {
+    name: `Song Language Learning${variant.label}`,
+    slug: 'song-language-learning',
+    scheme: 'song-language-learning',
+    version,
+    orientation: 'portrait',
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'automatic',
+    ios: {
+        bundleIdentifier: appId,
+        usesAppleSignIn: true,
+        config: { usesNonExemptEncryption: false },
+    },
+    android: {
+        package: appId,
+        adaptiveIcon: {
+            foregroundImage: './assets/mark.png',
+            monochromeImage: './assets/mark.png',
+            backgroundColor: BRAND,
+        },
+    },
+    web: { output: 'single', favicon: './assets/icon.png' },
+    plugins: [
+        ['expo-router', { sitemap: false }],
+        ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+        ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND }],
+        'expo-notifications',
+        'expo-document-picker',
+        './plugins/with-storage-size',
+        'expo-apple-authentication',
+    ],
+    experiments: { reactCompiler: true },
+};

@@ -1,0 +1,11 @@
+import { AccessibilityInfo } from 'react-native';
+
+import { createSignal, useSignal } from '@/utils/signal';
+
+const reduced = createSignal(false);
+void AccessibilityInfo.isReduceMotionEnabled().then(reduced.set);
+AccessibilityInfo.addEventListener('reduceMotionChanged', reduced.set);
+
+export function useReducedMotion(): boolean {
+    return useSignal(reduced);
+}

@@ -1,0 +1,148 @@
+// Calls to our own server. Every failure is an ApiError whose message is fit to show a learner.
+import { apiErrorSchema } from '@song/core/api/error';
+import { fetch } from 'expo/fetch';
+import { Platform } from 'react-native';
+import type { ZodType } from 'zod';
+
+/** A browser talks to the server that served it. */
+export const API_URL = Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000');
+
+const SILENCE_MS = 10_000;
+
+export class ApiError extends Error {
+    constructor(
+        /** The server's code, or `unreachable`, `timeout`, `cancelled` or `bad-reply`. */
+        readonly code: string,
+        message: string,
+        /** Null when the server gave no answer. */
+        readonly status: number | null = null,
+    ) {
+        super(message);
+    }
+}
+
+export function isOffline(error: unknown): boolean {
+    return error instanceof ApiError && (error.code === 'unreachable' || error.code === 'timeout');
+}
+
+interface Session {
+    token: () => Promise<string | null>;
+    onRefused: () => void;
+}
+
+let session: Session | null = null;
+
+/** Calls made with `signedIn` carry this session's token, and report a 401 to it. */
+export function attachSession(next: Session): void {
+    session = next;
+}
+
+export interface CallOptions {
+    method?: 'GET' | 'POST' | 'DELETE';
+    body?: unknown;
+    headers?: Record<string, string>;
+    signedIn?: boolean;
+    /** How long the server may stay silent, before its answer or within it. */
+    timeoutMs?: number;
+    signal?: AbortSignal;
+    /** The share received, when the server states a length. */
+    onProgress?: (share: number) => void;
+}
+
+function parseReply<Value>(bytes: Uint8Array, schema: ZodType<Value>): Value | undefined {
+    try {
+        return schema.parse(bytes.length > 0 ? JSON.parse(new TextDecoder().decode(bytes)) : null);
+    } catch {
+        return undefined;
+    }
+}
+
+async function readBody(response: Awaited<ReturnType<typeof fetch>>, onChunk: (received: number) => void) {
+    const reader = response.body?.getReader();
+    const chunks: Uint8Array[] = [];
+    let received = 0;
+    for (let part = await reader?.read(); part?.value; part = await reader?.read()) {
+        chunks.push(part.value);
+        received += part.value.length;
+        onChunk(received);
+    }
+    const bytes = new Uint8Array(received);
+    chunks.reduce((at, chunk) => {
+        bytes.set(chunk, at);
+        return at + chunk.length;
+    }, 0);
+    return bytes;
+}
+
+async function exchange(path: string, token: string | null | undefined, options: CallOptions) {
+    const { method, body, headers, timeoutMs = SILENCE_MS, signal, onProgress } = options;
+    const request = new AbortController();
+    const abort = () => request.abort();
+    let timer = setTimeout(abort, timeoutMs);
+    signal?.addEventListener('abort', abort);
+    if (signal?.aborted) {
+        abort();
+    }
+    try {
+        const response = await fetch(API_URL + path, {
+            method,
+            signal: request.signal,
+            body: body === undefined ? undefined : JSON.stringify(body),
+            headers: {
+                ...(body !== undefined && { 'content-type': 'application/json' }),
+                ...(token && { authorization: `Bearer ${token}` }),
+                ...headers,
+            },
+        });
+        const length = Number(response.headers.get('content-length'));
+        const bytes = await readBody(response, (received) => {
+            clearTimeout(timer);
+            timer = setTimeout(abort, timeoutMs);
+            if (length > 0) {
+                onProgress?.(Math.min(1, received / length));
+            }
+        });
+        return { ok: response.ok, status: response.status, bytes };
+    } catch {
+        if (signal?.aborted) {
+            throw new ApiError('cancelled', 'Cancelled.');
+        }
+        if (request.signal.aborted) {
+            throw new ApiError('timeout', 'The server is taking too long to answer. Try again.');
+        }
+        throw new ApiError('unreachable', 'The server can’t be reached. Check your connection and try again.');
+    } finally {
+        clearTimeout(timer);
+        signal?.removeEventListener('abort', abort);
+    }
+}
+
+export async function fetchBytes(path: string, options: CallOptions = {}): Promise<Uint8Array> {
+    const token = options.signedIn ? await session?.token() : null;
+    const { ok, status, bytes } = await exchange(path, token, options);
+    if (ok) {
+        return bytes;
+    }
+    if (status === 401 && options.signedIn) {
+        session?.onRefused();
+    }
+    const refusal = parseReply(bytes, apiErrorSchema);
+    throw new ApiError(
+        refusal?.code ?? 'bad-reply',
+        refusal?.message ?? 'The server ran into a problem. Try again.',
+        status,
+    );
+}
+
+/** An empty reply is checked as null. */
+export async function fetchJson<Value>(
+    path: string,
+    schema: ZodType<Value>,
+    options: CallOptions = {},
+): Promise<Value> {
+    const value = parseReply(await fetchBytes(path, options), schema);
+    if (value === undefined) {
+        throw new ApiError('bad-reply', 'The server’s answer could not be read. Try again.', 200);
+    }
+    return value;
+}
