@@ -3,11 +3,14 @@ import { combineReducers, configureStore, type ThunkAction, type UnknownAction }
 
 import type { Database } from '@/storage/database';
 
-import { currentMoment } from './clock';
-import { libraryReducer, libraryUpdated } from './library-slice';
+import { libraryReducer, libraryUpdated, recordsRead } from './library-slice';
+import { songsReducer } from './songs-slice';
+import { reviewReducer } from './review-slice';
 
 const reducer = combineReducers({
     library: libraryReducer,
+    songs: songsReducer,
+    review: reviewReducer,
 });
 
 export function createAppStore(database: Database) {
@@ -21,10 +24,7 @@ export function createAppStore(database: Database) {
                 serializableCheck: { ignoredPaths: ['library.records'], ignoredActions: [libraryUpdated.type] },
             }),
     });
-    database.subscribe(({ snapshot: { library, shelves } }) => {
-        const wordsReady = shelves.has('items') && shelves.has('cards');
-        store.dispatch(libraryUpdated({ records: library, wordsReady, today: currentMoment().today }));
-    });
+    database.subscribe(({ snapshot }) => store.dispatch(recordsRead(snapshot)));
     return store;
 }
 

@@ -1,0 +1,84 @@
+// Plays a stretch of a recording: a card's line, a word as sung, or a spoken word.
+import type { Span } from '@song/core/timeline/span';
+import type { AudioPlayer } from 'expo-audio';
+
+import { closePlayer, openPlayer, seekExactly, setRate, takeTurn } from '@/services/audio/sound';
+import { audioUri } from '@/services/songs/song-files';
+
+/** Enough for this card, the next, and their spoken words. */
+const OPEN_PLAYERS = 4;
+const END_SLACK_MS = 8;
+const LEAST_WAIT_MS = 10;
+
+const players = new Map<string, Promise<AudioPlayer | null>>();
+let turn = 0;
+let sounding: { player: AudioPlayer; timer: ReturnType<typeof setTimeout> } | null = null;
+
+async function playerFor(uri: string): Promise<AudioPlayer | null> {
+    const opening = players.get(uri) ?? openPlayer(uri);
+    players.delete(uri);
+    players.set(uri, opening);
+    for (const [oldUri, old] of [...players].slice(0, -OPEN_PLAYERS)) {
+        players.delete(oldUri);
+        void old.then((player) => {
+            if (player && player === sounding?.player) {
+                stopClip();
+            }
+            return player && closePlayer(player);
+        });
+    }
+    const player = await opening;
+    if (!player) {
+        players.delete(uri);
+    }
+    return player;
+}
+
+export function stopClip(): void {
+    turn++;
+    if (sounding) {
+        clearTimeout(sounding.timer);
+        sounding.player.pause();
+        sounding = null;
+    }
+}
+
+/** Goes by the audio's own position, since it starts a little after it is told to. */
+function stopAt(player: AudioPlayer, endMs: number, rate: number): void {
+    const left = () => (endMs - player.currentTime * 1000) / rate;
+    const check = () => (left() <= END_SLACK_MS || player.paused ? stopClip() : stopAt(player, endMs, rate));
+    sounding = { player, timer: setTimeout(check, Math.max(left(), LEAST_WAIT_MS)) };
+}
+
+/** Plays `span` of a recording, or all of it. Resolves as it starts, with false if the recording is missing. */
+export async function playRecording(source: Promise<string | null>, span: Span | null, rate = 1): Promise<boolean> {
+    takeTurn(stopClip);
+    stopClip();
+    const mine = turn;
+    const uri = await source;
+    const player = uri ? await playerFor(uri) : null;
+    if (mine !== turn) {
+        return true;
+    }
+    if (!player) {
+        return false;
+    }
+    setRate(player, rate);
+    await seekExactly(player, span?.startMs ?? 0);
+    if (mine === turn) {
+        player.play();
+        stopAt(player, span?.endMs ?? player.duration * 1000, rate);
+    }
+    return true;
+}
+
+/** Plays a stretch of a stored song. False if the song is not on the device. */
+export function playClip(songId: string, span: Span, rate = 1): Promise<boolean> {
+    return playRecording(audioUri(songId), span, rate);
+}
+
+/** Loads a song ahead of its clip, so that the clip starts at once. False if the song is not on the device. */
+export async function prepareClip(songId: string): Promise<boolean> {
+    const uri = await audioUri(songId);
+    return uri !== null && (await playerFor(uri)) !== null;
+}

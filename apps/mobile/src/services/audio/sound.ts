@@ -1,0 +1,66 @@
+// What all of the app's sounds share: one plays at a time, in silent mode and in the background too.
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+
+/** A player's status has no error field, so audio that won't load shows only as a wait. */
+const LOAD_TIMEOUT_MS = 6000;
+/** Status events drive looping and auto-add in the background, where no frames are drawn. */
+const STATUS_INTERVAL_MS = 100;
+
+let audioMode: Promise<void> | undefined;
+let silenceCurrent: (() => void) | undefined;
+
+/** Silences whatever is sounding. `silence` is called in turn when the next sound starts. */
+export function takeTurn(silence: () => void): void {
+    const previous = silenceCurrent;
+    silenceCurrent = silence;
+    if (previous !== silence) {
+        previous?.();
+    }
+}
+
+export function closePlayer(player: AudioPlayer): void {
+    player.pause();
+    player.remove();
+    player.release();
+}
+
+/** Resolves once the audio can play, or with null if it does not load. */
+export async function openPlayer(uri: string): Promise<AudioPlayer | null> {
+    audioMode ??= setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        interruptionMode: 'doNotMix',
+    });
+    await audioMode;
+    const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
+    if (player.isLoaded) {
+        return player;
+    }
+    return new Promise((resolve) => {
+        const timer = setTimeout(finish, LOAD_TIMEOUT_MS);
+        const listener = player.addListener('playbackStatusUpdate', (status) => {
+            if (status.isLoaded) {
+                finish();
+            }
+        });
+        function finish() {
+            clearTimeout(timer);
+            listener.remove();
+            const loaded = player.isLoaded;
+            if (!loaded) {
+                closePlayer(player);
+            }
+            resolve(loaded ? player : null);
+        }
+    });
+}
+
+/** Without the zero tolerances, iOS seeks only to somewhere near. */
+export function seekExactly(player: AudioPlayer, ms: number): Promise<void> {
+    return player.seekTo(ms / 1000, 0, 0);
+}
+
+/** Only the `high` quality keeps pitch in a browser. */
+export function setRate(player: AudioPlayer, rate: number): void {
+    player.setPlaybackRate(rate, 'high');
+}

@@ -1,0 +1,87 @@
+// Refreshing the catalogue, and bringing songs onto the device or off it.
+import type { Language } from '@song/core/language';
+import type { SongPackage } from '@song/core/song/schema';
+
+import { isOffline } from '@/services/api/client';
+import { fetchCatalogue, keptCatalogue } from '@/services/songs/catalogue';
+import { downloadSong, type Download } from '@/services/songs/download';
+import { DamagedSongError, readPackage, removeSongFiles, storedSongIds } from '@/services/songs/song-files';
+
+import type { AppThunk } from './create-store';
+import { deleteSong, setResumePosition } from './library-thunks';
+import { selectProfile, selectSong } from './selectors';
+import { catalogueLoaded, catalogueStale, storedSongsListed } from './songs-slice';
+
+export function refreshCatalogue(lang: Language): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        dispatch(catalogueStale({ lang, stale: false }));
+        const kept = lang in getState().songs.catalogues ? null : await keptCatalogue(lang);
+        if (kept) {
+            dispatch(catalogueLoaded({ lang, songs: kept }));
+        }
+        try {
+            dispatch(catalogueLoaded({ lang, songs: await fetchCatalogue(lang) }));
+        } catch {
+            dispatch(catalogueStale({ lang, stale: true }));
+        }
+    };
+}
+
+/** Call after any song's files are stored or removed. */
+export function listStoredSongs(): AppThunk<Promise<void>> {
+    return async (dispatch) => {
+        dispatch(storedSongsListed(await storedSongIds()));
+    };
+}
+
+interface Opening extends Pick<Download, 'signal' | 'onProgress'> {
+    /** Fetch the song again although it is stored, as when its audio won't load. */
+    afresh?: boolean;
+}
+
+/** The song's package, downloaded first if it is missing, damaged or in another native language. */
+export function openSong(songId: string, { afresh, signal, onProgress }: Opening = {}): AppThunk<Promise<SongPackage>> {
+    return async (dispatch, getState) => {
+        const native = selectProfile(getState())?.nativeLang ?? 'en';
+        const source = selectSong(getState(), songId)?.source ?? 'starter';
+        const stored = await readPackage(songId).catch((error) => {
+            if (source === 'import' || !(error instanceof DamagedSongError)) {
+                throw error;
+            }
+            return null;
+        });
+        if (stored && (source === 'import' || (!afresh && (source !== 'starter' || stored.native === native)))) {
+            return stored;
+        }
+        if (source === 'import') {
+            throw new Error('This song’s audio is not on this device. Import the file here to play it.');
+        }
+        try {
+            onProgress?.(0);
+            return await downloadSong({ songId, native, signedIn: source !== 'starter', signal, onProgress });
+        } catch (error) {
+            // Translations in the former native language are better than no song.
+            if (stored && !afresh && isOffline(error)) {
+                return stored;
+            }
+            throw error;
+        } finally {
+            void dispatch(listStoredSongs());
+        }
+    };
+}
+
+export function removeDownload(songId: string): AppThunk<Promise<void>> {
+    return async (dispatch) => {
+        await removeSongFiles(songId);
+        await dispatch(listStoredSongs());
+    };
+}
+
+export function deleteOwnSong(songId: string): AppThunk<Promise<void>> {
+    return async (dispatch) => {
+        if (await dispatch(deleteSong(songId))) {
+            await Promise.all([dispatch(removeDownload(songId)), dispatch(setResumePosition(songId, 0))]);
+        }
+    };
+}
