@@ -4,9 +4,15 @@ import { momentAt } from '@song/core/progress/calendar';
 import { type Change, combineChanges } from '@song/core/records/change';
 import type { Library } from '@song/core/records/library';
 import { sampleLibrary, type SampleOptions } from '@song/core/records/testing/sample-library';
+import { require } from 'tsx/cjs/api';
 
-import { Database } from '../../apps/mobile/src/storage/database';
-import { MemoryStore } from '../../apps/mobile/src/storage/testing/memory-store';
+import type * as DatabaseModule from '../../apps/mobile/src/storage/database';
+import type * as MemoryModule from '../../apps/mobile/src/storage/testing/memory-store';
+
+// The app's package is CommonJS, whose names Playwright's loader can't import.
+const STORAGE = '../../apps/mobile/src/storage';
+const { Database }: typeof DatabaseModule = require(`${STORAGE}/database.ts`, import.meta.url);
+const { MemoryStore }: typeof MemoryModule = require(`${STORAGE}/testing/memory-store.ts`, import.meta.url);
 
 type Entries = [key: string, value: string][];
 

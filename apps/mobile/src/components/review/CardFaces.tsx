@@ -41,7 +41,7 @@ export function CardFront({
                 <Headword item={item} />
             )}
             {listening && (
-                <Text variant="row" tone="muted" className="text-center">
+                <Text variant="row" className="text-center">
                     {item.meaning ?? item.line.translation}
                 </Text>
             )}

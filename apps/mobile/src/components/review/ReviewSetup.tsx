@@ -30,7 +30,7 @@ function describeRound({ due, total, nextDue }: DueCounts, size: number, today: 
     }
     const extra = Math.min(size, total) - due;
     if (extra > 0) {
-        return `The round adds ${extra} of your lowest-rated.`;
+        return `Plus ${extra} more for practice.`;
     }
     return extra < 0 ? `This round takes the first ${size}.` : 'One round clears them.';
 }
@@ -47,7 +47,7 @@ export function ReviewSetup() {
         dispatch(
             setPreferences({ reviewLevels: [...new Set([...reviewLevels, ...DEFAULT_PREFERENCES.reviewLevels])] }),
         );
-    useKeys(total > 0 ? { ' ': start, enter: start } : {});
+    useKeys({ ' ': start, enter: start }, { enabled: total > 0 });
 
     if (!hasCards) {
         return (

@@ -77,12 +77,15 @@ export function RoundChoices() {
                     ))}
                 </View>
             </Section>
-            <Section title="Cards in a round">
-                <View className="flex-row flex-wrap items-center justify-between">
-                    <ChipChoice label="Cards in a round" options={SIZES} value={reviewSize} onChange={setSize} />
-                    <Stepper label="card count" value={reviewSize} {...ROUND_SIZE} step={5} onChange={setSize} />
+            <View className="-mt-3">
+                <View className="flex-row items-center justify-between">
+                    <Text role="heading" aria-level={2} variant="section" tone="muted" className="shrink">
+                        Cards in a round
+                    </Text>
+                    <Stepper label="card count" value={reviewSize} {...ROUND_SIZE} step={1} onChange={setSize} />
                 </View>
-            </Section>
+                <ChipChoice label="Cards in a round" options={SIZES} value={reviewSize} onChange={setSize} />
+            </View>
             <Section title="Way of asking">
                 <View role="radiogroup" aria-label="Way of asking" className="flex-row gap-2.5">
                     {MODES.map(({ mode, icon, name, detail }) => (

@@ -19,7 +19,7 @@ import { Text } from '@/components/ui/Text';
 import { useKeys } from '@/hooks/use-keys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { closeRound, startRound, swipeCard, undoTurn } from '@/store/review-slice';
-import { selectDueCounts, selectToday } from '@/store/selectors';
+import { selectDueCounts, selectToday, selectTodayProgress } from '@/store/selectors';
 import { plural } from '@/utils/format';
 
 function describeResults(results: CardResult[], skipped: number): string {
@@ -56,16 +56,19 @@ export function RoundSummary({ round }: { round: Round }) {
     const items = useAppSelector((state) => state.library.records.items);
     const cards = useAppSelector((state) => state.library.records.cards);
     const today = useAppSelector(selectToday);
-    const { due, tomorrow, nextDue } = useAppSelector(selectDueCounts);
+    const { due, total, tomorrow, nextDue } = useAppSelector(selectDueCounts);
+    const { met, reviewed } = useAppSelector(selectTodayProgress);
     const results = resultsOf(round, { items, cards });
+    const skipped = countSkipped(round);
+    const goesOn = due > 0 || (!met && total > reviewed);
     useKeys({ z: () => void dispatch(undoTurn()), arrowleft: () => dispatch(swipeCard(-1)) });
 
     return (
         <>
             <ScrollScreen>
                 <View className="gap-2.5">
-                    <GoalCard title="Round complete">
-                        <Text tone="muted">{describeResults(results, countSkipped(round))}</Text>
+                    <GoalCard title={skipped > 0 ? 'Round ended' : 'Round complete'}>
+                        <Text tone="muted">{describeResults(results, skipped)}</Text>
                     </GoalCard>
                     <GradeTally results={results} />
                     <RowGroup>
@@ -108,11 +111,11 @@ export function RoundSummary({ round }: { round: Round }) {
             <ActionBar>
                 <Button
                     grow
-                    kind={due > 0 ? 'secondary' : 'primary'}
+                    kind={goesOn ? 'secondary' : 'primary'}
                     label="Done"
                     onPress={() => dispatch(closeRound())}
                 />
-                {due > 0 && <Button grow label="Next round" onPress={() => dispatch(startRound())} />}
+                {goesOn && <Button grow label="Next round" onPress={() => dispatch(startRound())} />}
             </ActionBar>
         </>
     );

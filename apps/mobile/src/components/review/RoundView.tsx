@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GradeButtons } from '@/components/review/GradeButtons';
+import { KeyHints } from '@/components/review/KeyHints';
 import { RoundBar } from '@/components/review/RoundBar';
 import { SourceLink } from '@/components/review/SourceLink';
 import { StudyCard } from '@/components/review/StudyCard';
@@ -38,18 +39,14 @@ export function RoundView({ round }: { round: Round }) {
     const grade = (given: Grade) => void dispatch(gradeTurn(given));
     const canGrade = Boolean(item && revealed && !answer);
     const proceed = () => (canGrade ? grade(GOOD) : revealed || !item ? swipe(1) : reveal());
-    useKeys(
-        editing
-            ? {}
-            : {
-                  ...(canGrade && Object.fromEntries(GRADES.map((given) => [given, () => grade(given)]))),
-                  ' ': proceed,
-                  enter: proceed,
-                  arrowright: () => swipe(1),
-                  arrowleft: () => position > 0 && swipe(-1),
-                  z: () => void dispatch(undoTurn()),
-              },
-    );
+    useKeys({
+        ...(canGrade && Object.fromEntries(GRADES.map((given) => [given, () => grade(given)]))),
+        ' ': proceed,
+        enter: proceed,
+        arrowright: () => swipe(1),
+        arrowleft: () => position > 0 && swipe(-1),
+        z: () => void dispatch(undoTurn()),
+    });
 
     return (
         <Screen>
@@ -92,6 +89,7 @@ export function RoundView({ round }: { round: Round }) {
                                 </>
                             )}
                         </View>
+                        <KeyHints />
                     </>
                 ) : (
                     <EmptyState

@@ -34,7 +34,7 @@ export function StudyCard({ item, card, revealed, listening, answered, onReveal,
     const today = useAppSelector(selectToday);
     const { play, songMissing, failed } = useCardAudio(item, { revealed, listening });
     const audible = revealed || listening;
-    useKeys(audible ? { r: () => play(), s: () => play(SLOW_RATE) } : {});
+    useKeys({ r: () => play(), s: () => play(SLOW_RATE) }, { enabled: audible });
 
     return (
         <CardMotion key={String(revealed)} kind={revealed ? 'flip' : 'slide'}>
