@@ -3,12 +3,16 @@ import { combineReducers, configureStore, type ThunkAction, type UnknownAction }
 
 import type { Database } from '@/storage/database';
 
+import { accountReducer } from './account-slice';
+import { draftReducer } from './draft-slice';
 import { libraryReducer, libraryUpdated, recordsRead } from './library-slice';
 import { songsReducer } from './songs-slice';
 import { reviewReducer } from './review-slice';
 
 const reducer = combineReducers({
     library: libraryReducer,
+    account: accountReducer,
+    draft: draftReducer,
     songs: songsReducer,
     review: reviewReducer,
 });

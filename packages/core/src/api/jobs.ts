@@ -91,6 +91,7 @@ export const jobListSchema = creditsSchema.extend({ jobs: z.array(jobSchema) });
 export type ReachRequest = z.infer<typeof reachRequestSchema>;
 export type Reach = z.infer<typeof reachSchema>;
 export type CreateJob = z.infer<typeof createJobSchema>;
+export type CreateJobInput = z.input<typeof createJobSchema>;
 /** What a job keeps of its request. */
 export type JobRequest = Omit<CreateJob, 'idempotencyKey' | 'knownLemmas'>;
 export type Job = z.infer<typeof jobSchema>;

@@ -4,6 +4,7 @@ import type { Song } from '@song/core/song/schema';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { JobStatus } from '@/components/create/JobStatus';
 import { SongRow, UnfinishedSongRow } from '@/components/home/SongRow';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -33,7 +34,7 @@ function OwnSong({ song, onMenu }: { song: SongRecord; onMenu: MySongsProps['onM
     }
     return (
         <UnfinishedSongRow song={song} onMenu={onMenu}>
-            <Text tone="muted">{song.error ?? song.state}</Text>
+            <JobStatus song={song} />
         </UnfinishedSongRow>
     );
 }
