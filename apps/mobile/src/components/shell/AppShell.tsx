@@ -10,7 +10,7 @@ import { KeyboardProvider } from '@/components/ui/Keyboard';
 import { ToastHost } from '@/components/ui/Toast';
 import { ThemeProvider } from '@/context/theme-context';
 import { useFontsReady } from '@/hooks/use-fonts-ready';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector, useAppStore } from '@/store/hooks';
 import { loadLibrary } from '@/store/library-thunks';
 import { selectLibraryStatus, selectPreferences, selectProfile } from '@/store/selectors';
 
@@ -36,12 +36,15 @@ function Gate({ children }: { children: ReactNode }) {
 }
 
 export function AppShell({ children }: { children: ReactNode }) {
-    const dispatch = useAppDispatch();
+    const store = useAppStore();
     const theme = useAppSelector((state) => selectPreferences(state).theme);
 
     useEffect(() => {
-        void dispatch(loadLibrary());
-    }, [dispatch]);
+        // The shell mounts again after a screen has thrown, with the records already loaded.
+        if (selectLibraryStatus(store.getState()) !== 'ready') {
+            void store.dispatch(loadLibrary());
+        }
+    }, [store]);
 
     return (
         <KeyboardProvider>

@@ -1,15 +1,23 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { Text } from 'react-native';
 
 import { ICONS, type IconProps } from '@/components/ui/icons';
 import { useColors } from '@/context/theme-context';
 
+/** Loaded with the app's other fonts, so that an icon is one piece of text. */
+export const ICON_FONT: Record<string, number> = Ionicons.font;
+
 export function Icon({ name, size = 22, color = 'ink' }: IconProps) {
     const colors = useColors();
-    // The box holds the icon's place until its font has loaded.
+    const box = { width: size, height: size, fontSize: size, lineHeight: size };
     return (
-        <View aria-hidden style={{ width: size, height: size }}>
-            <Ionicons name={ICONS[name][0]} size={size} color={colors[color]} style={{ lineHeight: size }} />
-        </View>
+        <Text
+            aria-hidden
+            allowFontScaling={false}
+            selectable={false}
+            style={[box, { fontFamily: Ionicons.getFontFamily(), color: colors[color] }]}
+        >
+            {String.fromCodePoint(Number(Ionicons.glyphMap[ICONS[name][0]]))}
+        </Text>
     );
 }
