@@ -19,6 +19,7 @@ export function SwipeCard({ canGoBack, onSwipe, children }: SwipeCardProps) {
     const [shift] = useState(() => new Animated.Value(0));
 
     const pan = Gesture.Pan()
+        .withTestId('card-swipe')
         .runOnJS(true)
         .activeOffsetX([-12, 12])
         .failOffsetY([-24, 24])

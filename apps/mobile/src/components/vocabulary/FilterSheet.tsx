@@ -27,8 +27,19 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
     const choose = (patch: Partial<Preferences>) => void dispatch(setPreferences(patch));
     const { statuses, levels, song } = filter;
 
+    const footer = (
+        <View className="flex-row gap-2.5">
+            <Button
+                kind="secondary"
+                label="Clear filters"
+                disabled={describeFilter(filter) === ''}
+                onPress={() => choose(NO_FILTERS)}
+            />
+            <Button grow label={`Show ${plural(count, 'word')}`} onPress={onClose} />
+        </View>
+    );
     return (
-        <Sheet open title="Sort and filter" onClose={onClose}>
+        <Sheet open title="Sort and filter" footer={footer} onClose={onClose}>
             <Section title="Sort by">
                 <ChipChoice
                     label="Sort by"
@@ -64,15 +75,6 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
             <Section title="Song">
                 <SongChoice value={song?.id ?? null} onChange={(vocabularySongId) => choose({ vocabularySongId })} />
             </Section>
-            <View className="flex-row gap-2.5">
-                <Button
-                    kind="secondary"
-                    label="Clear filters"
-                    disabled={describeFilter(filter) === ''}
-                    onPress={() => choose(NO_FILTERS)}
-                />
-                <Button grow label={`Show ${plural(count, 'word')}`} onPress={onClose} />
-            </View>
         </Sheet>
     );
 }

@@ -25,6 +25,7 @@ export function useRowSwipe<Row>({ rowAt, onSwipe }: RowSwipe<Row>) {
     }
 
     const gesture = Gesture.Pan()
+        .withTestId('row-swipe')
         .runOnJS(true)
         .activeOffsetX(-12)
         .failOffsetY([-12, 12])
