@@ -5,16 +5,17 @@ import type { Topic } from '@song/core/writing/topics';
 import { useState } from 'react';
 
 import { Field } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { showToast } from '@/components/ui/Toast';
 import { fieldError } from '@/utils/fields';
 
-import { Checkout } from './Checkout';
 import { GenreChoice, LevelChoice, TopicChoice } from './Choices';
 import { MixSlider } from './MixSlider';
+import { OrderForm } from './OrderForm';
 import type { Order } from './use-order';
 import { useReach } from './use-reach';
+
+const FOOTER_HEIGHT = 104;
 
 export function DescribeForm({ order }: { order: Order }) {
     const { learner, draft, edit } = order;
@@ -35,7 +36,7 @@ export function DescribeForm({ order }: { order: Order }) {
         setTried(true);
         if (problem || unmatched) {
             // The field may have scrolled out of sight.
-            showToast({ message: problem ?? 'Pick a topic first.', above: 0 });
+            showToast({ message: problem ?? 'Pick a topic first.', above: FOOTER_HEIGHT });
         } else if (reach) {
             const details = {
                 description,
@@ -48,7 +49,7 @@ export function DescribeForm({ order }: { order: Order }) {
     }
 
     return (
-        <>
+        <OrderForm order={order} waiting={!problem && !current} trouble={{ failure, retry }} onGenerate={generate}>
             <Field
                 label="What is the song about?"
                 placeholder="A long train journey to see an old friend"
@@ -77,8 +78,6 @@ export function DescribeForm({ order }: { order: Order }) {
                 />
             )}
             {!reach && !failure && <Skeleton className="h-20" />}
-            {failure && <Notice kind="error" message={failure} action={{ label: 'Retry', onPress: retry }} />}
-            <Checkout order={order} waiting={!problem && !current} onGenerate={generate} />
-        </>
+        </OrderForm>
     );
 }

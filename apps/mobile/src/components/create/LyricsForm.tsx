@@ -5,8 +5,9 @@ import { useState } from 'react';
 import { Field } from '@/components/ui/Field';
 import { fieldError } from '@/utils/fields';
 
-import { Checkout } from './Checkout';
 import { GenreChoice } from './Choices';
+import { LyricsLevel } from './LyricsLevel';
+import { OrderForm } from './OrderForm';
 import type { Order } from './use-order';
 
 export function LyricsForm({ order }: { order: Order }) {
@@ -24,7 +25,8 @@ export function LyricsForm({ order }: { order: Order }) {
     }
 
     return (
-        <>
+        <OrderForm order={order} onGenerate={generate}>
+            <LyricsLevel lyrics={lyrics.slice(0, MAX_LYRICS_LENGTH)} />
             <Field
                 label="Your lyrics"
                 placeholder="One sung line to a line. Leave a blank line between verses, and put [Chorus] above a chorus."
@@ -37,7 +39,6 @@ export function LyricsForm({ order }: { order: Order }) {
                 className="h-60"
             />
             <GenreChoice value={draft.genre} onChange={(genre) => edit({ genre })} />
-            <Checkout order={order} onGenerate={generate} />
-        </>
+        </OrderForm>
     );
 }

@@ -1,5 +1,5 @@
-// The share of new words. The slider spans only what can be written with the words that the learner knows.
-import { MIX_STEP, type MixRange } from '@song/core/writing/mix';
+// The share of new words. The thumb stays in the marked range: what can be written with the words that the learner knows.
+import { MIX_STEP, mixWithin, type MixRange } from '@song/core/writing/mix';
 import { View } from 'react-native';
 
 import { Slider } from '@/components/ui/Slider';
@@ -12,39 +12,35 @@ interface MixSliderProps {
 }
 
 function reachText({ min, max }: MixRange): string {
-    if (min === 0 && max === 100) {
-        return 'From all known to all new.';
-    }
-    const range = min === max ? `${min}% new is all that is in reach` : `${min}% to ${max}% new is in reach`;
+    const range = min === max ? `Only ${min}% is in reach` : `${min}% to ${max}% is in reach`;
     return min > 0 ? `${range}. Rate words 3, 4 or Known to go lower.` : `${range} with the words you know.`;
 }
 
 export function MixSlider({ range, value, onChange }: MixSliderProps) {
-    const { min, max } = range;
     return (
-        <View className="gap-1">
+        <View>
             <View className="flex-row justify-between">
                 <Text variant="label">New words</Text>
                 <Text variant="label" tone="link">{`${value}% new`}</Text>
             </View>
-            {min < max && (
-                <View className="flex-row items-center gap-2.5">
-                    <Text variant="caption" tone="muted">{`${min}%`}</Text>
-                    <View className="flex-1">
-                        <Slider
-                            key={`${min} ${max}`}
-                            label="New words"
-                            min={min}
-                            max={max}
-                            step={MIX_STEP}
-                            value={value}
-                            valueText={`${value}% new`}
-                            onChange={onChange}
-                        />
+            <View className="justify-center">
+                <View pointerEvents="none" className="absolute inset-x-2 h-6">
+                    <View
+                        className="absolute h-6 flex-row"
+                        style={{ left: `${range.min}%`, right: `${100 - range.max}%` }}
+                    >
+                        <View className="-mx-3 flex-1 rounded-full bg-link opacity-15" />
                     </View>
-                    <Text variant="caption" tone="muted">{`${max}%`}</Text>
                 </View>
-            )}
+                <Slider
+                    label="New words"
+                    max={100}
+                    step={MIX_STEP}
+                    value={value}
+                    valueText={`${value}% new`}
+                    onChange={(asked) => onChange(mixWithin(range, asked))}
+                />
+            </View>
             <Text variant="caption" tone="muted">
                 {reachText(range)}
             </Text>
