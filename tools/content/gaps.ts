@@ -1,21 +1,21 @@
 // Lists the common lemmas that the written content does not cover yet.
-import { readFileSync } from 'node:fs';
-
 import type { Language } from '@song/core/language';
-import { headwordsOf } from '@song/core/lexicon/senses';
-import { parseCore, parseMeanings } from '@song/core/lexicon/written';
-import { foldForm } from '@song/core/text/fold';
+import { decodeEntry, tableKey } from '@song/core/lexicon/pack';
+import { readTable } from '@song/core/lexicon/sorted-table';
 
-import { coreFile, loadSenses, meaningsFile, readContent } from '../../apps/server/src/lexicon/content';
+import { readCompiled } from '../../apps/server/src/lexicon/compiled';
+import { loadSenses } from '../../apps/server/src/lexicon/content';
+import { loadWritten } from '../../apps/server/src/lexicon/written';
 
-export function findGaps(lang: Language, top: number): string[] {
-    const core = parseCore(readContent(coreFile(lang)), lang).entries;
-    const written = [
-        ...[...loadSenses().values()].flatMap(({ words }) => headwordsOf(words[lang])),
-        ...core.flatMap(({ lemma, forms }) => [lemma, ...forms]),
-        ...parseMeanings(readContent(meaningsFile(lang)), lang).entries.map(({ lemma }) => lemma),
-    ];
-    const covered = new Set(written.map((word) => foldForm(word, lang)));
-    const ranking = readFileSync(`.cache/lexicon/${lang}-lemmas.txt`, 'utf8').split('\n');
-    return ranking.slice(0, top).filter((lemma) => !covered.has(foldForm(lemma, lang)));
+/** With `unmeant`, a lemma that the dictionaries give a meaning is covered too. */
+export function findGaps(lang: Language, top: number, unmeant: boolean): string[] {
+    const { core, glosses } = loadWritten(lang, loadSenses());
+    const written = [...glosses.map(({ lemma }) => lemma), ...core.flatMap(({ forms }) => forms)];
+    const covered = new Set(written.map((word) => tableKey(word, lang)));
+    return [...readTable(readCompiled(lang).lemmas)]
+        .filter(([key]) => !covered.has(key))
+        .map(([key, items]) => decodeEntry(key, items[0]))
+        .filter(({ rank, pos, meaning }) => rank !== null && rank <= top && pos !== 'PROPN' && !(unmeant && meaning))
+        .sort((a, b) => (a.rank ?? 0) - (b.rank ?? 0))
+        .map(({ lemma }) => lemma);
 }

@@ -16,7 +16,7 @@ if (command === 'check' && (lang || code === undefined)) {
     console.log([...problems, `${problems.length} problems`].join('\n'));
     process.exitCode = problems.length > 0 ? 1 : 0;
 } else if (command === 'gaps' && lang && Number(top) > 0) {
-    console.log(findGaps(lang, Number(top)).join(' '));
+    console.log(findGaps(lang, Number(top), process.argv.includes('--unmeant')).join(' '));
 } else {
     console.error(USAGE);
     process.exitCode = 2;

@@ -3,4 +3,4 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { record, speak, setUpDatabase } = await import('./worker-tasks.ts');
+export const { buildWordPack, record, speak, setUpDatabase } = await import('./worker-tasks.ts');

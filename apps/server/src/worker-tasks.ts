@@ -1,4 +1,5 @@
 // The work that would block the event loop. Each task loads only what it needs.
+import type { Language } from '@song/core/language';
 import type { ClipsRequest } from '@song/singer';
 
 import type { Recording, Sheet } from './singing/recording';
@@ -35,4 +36,8 @@ export function speak(request: ClipsRequest) {
 
 export async function setUpDatabase(folder: string) {
     await (await import('./db/embedded')).setUpDatabase(folder);
+}
+
+export async function buildWordPack({ lang, native }: { lang: Language; native: Language }) {
+    return (await import('./lexicon/pack-file')).buildPackFile(lang, native);
 }

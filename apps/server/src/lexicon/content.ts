@@ -1,12 +1,13 @@
 // Reads the written content that the lexicon is built from.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import type { Language } from '@song/core/language';
 import { parseSenses, type SenseTable, senseTable } from '@song/core/lexicon/senses';
 
-export const CONTENT_FOLDER = fileURLToPath(new URL('../../../../content', import.meta.url));
+import { paths } from '../paths';
+
+export const CONTENT_FOLDER = paths.content;
 
 /** Takes a path inside the content folder. A missing file reads as empty. */
 export function readContent(path: string, folder = CONTENT_FOLDER): string {

@@ -47,6 +47,8 @@ export interface CallOptions {
     signal?: AbortSignal;
     /** The share received, when the server states a length. */
     onProgress?: (share: number) => void;
+    /** The size once decompressed, for the progress of a compressed reply. */
+    expectedBytes?: number;
 }
 
 function parseReply<Value>(bytes: Uint8Array, schema: ZodType<Value>): Value | undefined {
@@ -94,7 +96,7 @@ async function exchange(path: string, token: string | null | undefined, options:
                 ...headers,
             },
         });
-        const length = Number(response.headers.get('content-length'));
+        const length = options.expectedBytes ?? Number(response.headers.get('content-length'));
         const bytes = await readBody(response, (received) => {
             clearTimeout(timer);
             timer = setTimeout(abort, timeoutMs);
