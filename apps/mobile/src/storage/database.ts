@@ -50,15 +50,20 @@ export class Database {
     /** Stores what `step` returns. If another tab writes first, `step` runs again on the newer records. */
     transact(shelves: readonly Shelf[], step: (library: Library) => Change): Promise<void> {
         return this.inTurn(async () => {
+            // The first try trusts the records in memory, since the write itself finds out if they are stale.
+            const known = this.snapshot;
+            if (
+                known &&
+                shelves.every((shelf) => known.shelves.has(shelf)) &&
+                (await this.tryToStore(known, step(known.library)))
+            ) {
+                return;
+            }
             for (;;) {
                 const snapshot = await this.refresh(shelves);
                 const change = step(snapshot.library);
-                if (isEmptyChange(change)) {
+                if (isEmptyChange(change) || (await this.tryToStore(snapshot, change))) {
                     return;
-                }
-                const next = await this.append(snapshot, change);
-                if (next) {
-                    return this.publish(next, change);
                 }
             }
         });
@@ -110,7 +115,16 @@ export class Database {
         return this.store.write({ expect, set, remove });
     }
 
-    /** Null when another tab got there first. A change too large for one value goes straight into pages. */
+    /** False when there is nothing to store, or another tab got there first. */
+    private async tryToStore(snapshot: Snapshot, change: Change): Promise<boolean> {
+        const next = isEmptyChange(change) ? null : await this.append(snapshot, change);
+        if (next) {
+            this.publish(next, change);
+        }
+        return next !== null;
+    }
+
+    /** A change too large for one value goes straight into pages. */
     private async append(snapshot: Snapshot, change: Change): Promise<Snapshot | null> {
         const text = encodeChange(change);
         if (text.length > MAX_VALUE_LENGTH) {
@@ -122,7 +136,15 @@ export class Database {
 
     private async fold(snapshot: Snapshot, change: Change): Promise<Snapshot | null> {
         const changes = combineChanges([...snapshot.journal, change]);
-        const { manifest, set } = await foldIntoPages(this.store, snapshot.manifest, changes);
+        const folded = await foldIntoPages(this.store, snapshot.manifest, changes).catch(async (error: unknown) => {
+            // A page that another tab has just replaced is no damage.
+            const [manifestText] = await this.store.read([MANIFEST_KEY]);
+            return manifestText === snapshot.manifestText ? Promise.reject(error) : null;
+        });
+        if (!folded) {
+            return null;
+        }
+        const { manifest, set } = folded;
         const inUse = new Set(Object.values(manifest.pages).flat());
         const unused = (await this.store.keys()).filter((key) => placeOfKey(key) && !inUse.has(key));
         if (!(await this.writeOver(snapshot, set, unused))) {

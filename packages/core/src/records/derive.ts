@@ -13,9 +13,11 @@ export function monthsNeeded(change: Pick<Change, 'logs' | 'days'>, today: strin
 
 export function withDerived(library: Library, change: Change, moment: Moment): Change {
     const standings = standingsAfter(library, change);
-    const next = applyChange(library, { standings, profile: change.profile, days: change.days, logs: change.logs });
+    const { profile, days, logs } = change;
+    // A grade moves no status, so the large table of standings isn't copied for it.
+    const next = applyChange(library, { profile, days, logs, standings: change.items?.length ? standings : [] });
     const today = touchToday(next, change, moment);
-    const dates = [...(change.logs ?? []), ...(change.days ?? []), ...today].map(({ date }) => date);
+    const dates = [...(logs ?? []), ...(days ?? []), ...today].map(({ date }) => date);
     const recounted = recountDays(applyChange(next, { days: today }), new Set(dates), moment.now);
     return combineChanges([change, { standings, days: today }, { days: recounted }]);
 }

@@ -2,7 +2,6 @@
 import type { Language } from '../language';
 import { addDays } from '../progress/calendar';
 import type { Day, Rating, Standing } from '../records/schema';
-import { languageOfId } from '../vocabulary/standings';
 
 export interface CardInPlay extends Standing {
     status: Rating;
@@ -24,7 +23,13 @@ export interface DueCounts {
 }
 
 export function cardsInPlay(standings: Iterable<Standing>, lang: Language): CardInPlay[] {
-    return [...standings].filter((card): card is CardInPlay => card.due !== null && languageOfId(card.id) === lang);
+    const cards: CardInPlay[] = [];
+    for (const standing of standings) {
+        if (standing.due !== null && standing.id.startsWith(lang)) {
+            cards.push(standing as CardInPlay);
+        }
+    }
+    return cards;
 }
 
 export function countDue(cards: readonly CardInPlay[], levels: readonly Rating[], today: Day): DueCounts {

@@ -19,15 +19,16 @@ import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { SavedWordSheet } from '@/components/vocabulary/SavedWordSheet';
 import { useKeys } from '@/hooks/use-keys';
+import { useShownItem } from '@/hooks/use-native-language';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { gradeTurn, revealCard, swipeCard, undoTurn } from '@/store/review-slice';
-import { selectCard, selectItem, selectPreferences } from '@/store/selectors';
+import { selectCard, selectPreferences } from '@/store/selectors';
 
 export function RoundView({ round }: { round: Round }) {
     const dispatch = useAppDispatch();
     const { position, turns } = round;
     const { cardId, answer } = turns[position];
-    const item = useAppSelector((state) => selectItem(state, cardId));
+    const item = useShownItem(cardId);
     const card = useAppSelector((state) => selectCard(state, cardId));
     const listening = useAppSelector((state) => selectPreferences(state).reviewMode === 'listen');
     const revealed = useAppSelector((state) => state.review.revealed) || answer !== null;

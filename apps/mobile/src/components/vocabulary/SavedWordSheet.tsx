@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { TextButton } from '@/components/ui/TextButton';
 import { useDeleteWord } from '@/components/vocabulary/use-delete-word';
 import { WordSheet } from '@/components/word/WordSheet';
-import { useAppSelector } from '@/store/hooks';
-import { selectItem } from '@/store/selectors';
+import { useShownItem } from '@/hooks/use-native-language';
 
 export function SavedWordSheet({ id, onClose }: { id: string; onClose: () => void }) {
-    const item = useAppSelector((state) => selectItem(state, id));
+    const item = useShownItem(id);
     const deleteWord = useDeleteWord();
     if (!item) {
         return null;

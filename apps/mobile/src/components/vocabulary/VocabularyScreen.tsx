@@ -12,6 +12,7 @@ import { SavedWordSheet } from '@/components/vocabulary/SavedWordSheet';
 import { useSearchWarmUp } from '@/components/vocabulary/use-search-warm-up';
 import { ListSkeleton, WordList } from '@/components/vocabulary/WordList';
 import { useFocusedSelector } from '@/hooks/use-focused-selector';
+import { useNativeMeanings } from '@/hooks/use-native-language';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { loadWords, setPreferences } from '@/store/library-thunks';
 import { selectWordsReady } from '@/store/selectors';
@@ -21,11 +22,11 @@ export function VocabularyScreen() {
     const dispatch = useAppDispatch();
     const ready = useAppSelector(selectWordsReady);
     const all = useFocusedSelector(selectSortedItems);
-    const filtered = useFocusedSelector(selectFilteredItems);
+    const filtered = useNativeMeanings(useFocusedSelector(selectFilteredItems));
     const [query, setQuery] = useState('');
     const [openId, setOpenId] = useState<string | null>(null);
     const shown = searchItems(filtered, query);
-    useSearchWarmUp(all);
+    useSearchWarmUp(filtered);
 
     useEffect(() => {
         void dispatch(loadWords());
