@@ -31,6 +31,13 @@
     --radius-card: 10px;
     --radius-sheet: 16px;
 
+    --animate-rise: rise 140ms ease-out;
+    @keyframes rise {
+        from {
+            transform: translateY(32px);
+        }
+    }
+
     --font-song: NotoSerif;
     --font-song-bold: NotoSerifSemiBold;
 

@@ -1,7 +1,9 @@
 // Figures as the interface words them.
 
 export function plural(count: number, noun: string): string {
-    return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+    // The first use of a locale loads its data, which would delay the first screen.
+    const figure = count < 1000 ? count : count.toLocaleString('en');
+    return `${figure} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function clockTime(ms: number): string {

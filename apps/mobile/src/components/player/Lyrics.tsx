@@ -14,7 +14,7 @@ import { afterPaint } from '@/utils/after-paint';
 import { useSignal, useSignalPart } from '@/utils/signal';
 
 /** A long song is drawn a screenful at a time, so that it opens as fast as a short one. */
-const SCREENFUL = 12;
+const SCREENFUL = 10;
 const TOP_PADDING = 12;
 
 function useDrawnLines(session: PlayerSession): number {

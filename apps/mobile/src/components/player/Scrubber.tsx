@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import type { PlayerSession } from '@/components/player/session';
@@ -9,7 +9,8 @@ import { useSignalPart } from '@/utils/signal';
 
 export function Scrubber({ session }: { session: PlayerSession }) {
     const { playback, pack } = session;
-    const playing = useSignalPart(playback.positionMs, (ms) => Math.floor(ms / 1000));
+    // Deferred, so that drawing the slider never holds up the lyrics.
+    const playing = useDeferredValue(useSignalPart(playback.positionMs, (ms) => Math.floor(ms / 1000)));
     const [dragged, setDragged] = useState<number | null>(null);
     const seconds = dragged ?? playing;
     const elapsed = clockTime(seconds * 1000);

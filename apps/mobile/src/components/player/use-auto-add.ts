@@ -7,7 +7,7 @@ import { useAppStore } from '@/store/hooks';
 import { selectStatus } from '@/store/selectors';
 import { addSeenWords } from '@/store/vocabulary-thunks';
 
-const BATCH_MS = 2000;
+const BATCH_MS = 4000;
 
 export function useAutoAdd(session: PlayerSession): void {
     const store = useAppStore();
@@ -33,8 +33,8 @@ export function useAutoAdd(session: PlayerSession): void {
                     }
                 }
             }),
-            // The position keeps moving in the background, where Android stops timers.
-            session.playback.positionMs.subscribe(() => {
+            // Just after the highlight moves there is most time to spare. Android stops timers in the background.
+            session.playback.place.subscribe(() => {
                 if (Date.now() - since >= BATCH_MS) {
                     flush();
                 }

@@ -28,7 +28,8 @@ export function SheetFrame({ open, onClose, children }: SheetFrameProps) {
     const [offset] = useState(() => new Animated.Value(0));
 
     useLayoutEffect(() => {
-        if (open && !still) {
+        // A browser rises by CSS, which costs no script.
+        if (open && !still && Platform.OS !== 'web') {
             offset.setValue(RISE);
             settle(offset);
         }
@@ -57,7 +58,7 @@ export function SheetFrame({ open, onClose, children }: SheetFrameProps) {
             <AboveKeyboard>
                 <Animated.View style={{ transform: [{ translateY: offset }], pointerEvents: 'box-none' }}>
                     <View
-                        className={`rounded-t-sheet border-t border-border bg-page ${COLUMN}`}
+                        className={`rounded-t-sheet border-t border-border bg-page ${COLUMN} ${open ? 'web:motion-safe:animate-rise' : ''}`}
                         style={{ maxHeight: height - top - 48, paddingBottom: bottom }}
                     >
                         <View {...pull.panHandlers} className="items-center pb-1 pt-2 web:touch-none">
