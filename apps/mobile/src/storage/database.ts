@@ -47,22 +47,29 @@ export class Database {
         });
     }
 
-    /** Stores what `step` returns. If another tab writes first, `step` runs again on the newer records. */
-    transact(shelves: readonly Shelf[], step: (library: Library) => Change): Promise<void> {
+    /**
+     * Stores what `step` returns. If another tab writes first, `step` runs again on the newer records.
+     * `onStored` is awaited between the write and the update of the records in memory, which is the slower part.
+     */
+    transact(
+        shelves: readonly Shelf[],
+        step: (library: Library) => Change,
+        onStored?: () => Promise<void>,
+    ): Promise<void> {
         return this.inTurn(async () => {
             // The first try trusts the records in memory, since the write itself finds out if they are stale.
             const known = this.snapshot;
             if (
                 known &&
                 shelves.every((shelf) => known.shelves.has(shelf)) &&
-                (await this.tryToStore(known, step(known.library)))
+                (await this.tryToStore(known, step(known.library), onStored))
             ) {
                 return;
             }
             for (;;) {
                 const snapshot = await this.refresh(shelves);
                 const change = step(snapshot.library);
-                if (isEmptyChange(change) || (await this.tryToStore(snapshot, change))) {
+                if (isEmptyChange(change) || (await this.tryToStore(snapshot, change, onStored))) {
                     return;
                 }
             }
@@ -116,22 +123,20 @@ export class Database {
     }
 
     /** False when there is nothing to store, or another tab got there first. */
-    private async tryToStore(snapshot: Snapshot, change: Change): Promise<boolean> {
-        const next = isEmptyChange(change) ? null : await this.append(snapshot, change);
-        if (next) {
-            this.publish(next, change);
+    private async tryToStore(snapshot: Snapshot, change: Change, onStored?: () => Promise<void>): Promise<boolean> {
+        if (isEmptyChange(change)) {
+            return false;
         }
-        return next !== null;
-    }
-
-    /** A change too large for one value goes straight into pages. */
-    private async append(snapshot: Snapshot, change: Change): Promise<Snapshot | null> {
         const text = encodeChange(change);
-        if (text.length > MAX_VALUE_LENGTH) {
-            return this.fold(snapshot, change);
+        // A change too large for one value goes straight into pages.
+        const isLarge = text.length > MAX_VALUE_LENGTH;
+        const folded = isLarge ? await this.fold(snapshot, change) : null;
+        if (isLarge ? !folded : !(await this.writeOver(snapshot, [[nextJournalKey(snapshot), text]]))) {
+            return false;
         }
-        const written = await this.writeOver(snapshot, [[nextJournalKey(snapshot), text]]);
-        return written ? withEntry(snapshot, change) : null;
+        await onStored?.();
+        this.publish(folded ?? withEntry(snapshot, change), change);
+        return true;
     }
 
     private async fold(snapshot: Snapshot, change: Change): Promise<Snapshot | null> {

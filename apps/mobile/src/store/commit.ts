@@ -3,7 +3,7 @@ import type { Moment } from '@song/core/progress/calendar';
 import type { Change } from '@song/core/records/change';
 import { monthsNeeded, withDerived } from '@song/core/records/derive';
 import type { Library } from '@song/core/records/library';
-import { type Undo, undoOf } from '@song/core/records/undo';
+import { combineUndos, type Undo, undoOf } from '@song/core/records/undo';
 
 import { DamagedDataError, describeLoadFailure, describeSaveFailure } from '@/storage/errors';
 import { logShelf, type Shelf } from '@/storage/layout';
@@ -26,16 +26,26 @@ export function reportSaveFailure(error: unknown) {
         : libraryUpdated({ saveError: describeSaveFailure(error) });
 }
 
-export function commit(rule: (library: Library, moment: Moment) => Change, touching?: Change): Save {
+interface CommitOptions {
+    touching?: Change;
+    /** Runs the moment the change is stored. The records on screen are updated once it resolves. */
+    onStored?: (undo: Undo) => Promise<void>;
+}
+
+export function commit(
+    rule: (library: Library, moment: Moment) => Change,
+    { touching, onStored }: CommitOptions = {},
+): Save {
     return async (dispatch, _getState, { database }) => {
         const moment = currentMoment();
-        let undo: Undo | null = null;
+        let undo = combineUndos([]);
+        const step = (library: Library) => {
+            const change = rule(library, moment);
+            undo = undoOf(library, change);
+            return withDerived(library, change, moment);
+        };
         try {
-            await database.transact(shelvesForEdit(moment.today, touching), (library) => {
-                const change = rule(library, moment);
-                undo = undoOf(library, change);
-                return withDerived(library, change, moment);
-            });
+            await database.transact(shelvesForEdit(moment.today, touching), step, onStored && (() => onStored(undo)));
             return undo;
         } catch (error) {
             dispatch(reportSaveFailure(error));

@@ -93,11 +93,11 @@ export const updateSong = (id: string, patch: SongPatch): Save =>
 export const deleteSong = (id: string): Save => commit((library, { now }) => removeSong(library, id, now));
 
 export const undo = (step: Undo): Save =>
-    commit((library, { now }) => applyUndo(library, step, now), { logs: step.logs });
+    commit((library, { now }) => applyUndo(library, step, now), { touching: { logs: step.logs } });
 
 /** Takes in records from another device or a backup, in one step of any size. */
 export const mergeIntoLibrary = (incoming: Change): Save =>
-    commit((library) => mergeRecords(library, incoming), incoming);
+    commit((library) => mergeRecords(library, incoming), { touching: incoming });
 
 function storePreferences(edit: (stored: Preferences) => Partial<Preferences>): AppThunk<Promise<boolean>> {
     return async (dispatch, _getState, { database }) => {

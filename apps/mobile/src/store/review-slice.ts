@@ -3,7 +3,7 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@song/core/language';
 import { cardsGradedOn } from '@song/core/progress/day-stats';
 import type { Grade } from '@song/core/records/schema';
-import { combineUndos } from '@song/core/records/undo';
+import { combineUndos, type Undo } from '@song/core/records/undo';
 import {
     beginRound,
     finishRound,
@@ -17,7 +17,7 @@ import {
 } from '@song/core/scheduling/round';
 import { answerCard } from '@song/core/scheduling/scheduler';
 
-import { commit, type Save } from './commit';
+import { commit } from './commit';
 import type { AppThunk, RootState } from './create-store';
 import { loadWords, refreshToday, undo } from './library-thunks';
 import { selectCardsInPlay, selectPreferences, selectTargetLang, selectToday } from './selectors';
@@ -30,6 +30,9 @@ interface ReviewState {
     /** A grade or an undo is being stored, and the round holds still. */
     saving: boolean;
 }
+
+/** Time for the next card to be drawn, before the counts all over the app are worked out again. */
+const NEXT_CARD_FIRST_MS = 120;
 
 const initialState: ReviewState = { round: null, lang: null, revealed: false, saving: false };
 
@@ -50,9 +53,6 @@ export const selectRound = (state: RootState) =>
 
 export const revealCard = () => reviewUpdated({ revealed: true });
 export const closeRound = () => reviewUpdated(initialState);
-
-export const gradeCard = (cardId: string, grade: Grade): Save =>
-    commit((library, moment) => answerCard(library, { cardId, grade, logId: nanoid(12) }, moment));
 
 export function startRound(): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
@@ -91,9 +91,22 @@ export function gradeTurn(grade: Grade): AppThunk<Promise<void>> {
             return;
         }
         dispatch(reviewUpdated({ saving: true }));
-        const stored = await dispatch(gradeCard(turn.cardId, grade));
-        const moved = stored && { round: recordGrade(round, round.position, grade, stored), revealed: false };
-        dispatch(reviewUpdated({ ...moved, saving: false }));
+        const answer = { cardId: turn.cardId, grade, logId: nanoid(12) };
+        const graded = (stored: Undo) => recordGrade(round, round.position, grade, stored);
+        let shownEarly = false;
+        // The summary is made from the new records, but the next card needn't wait for them.
+        const onStored = async (stored: Undo) => {
+            const next = graded(stored);
+            shownEarly = next.position < next.turns.length;
+            if (shownEarly) {
+                dispatch(reviewUpdated({ round: next, revealed: false, saving: false }));
+                await new Promise((resolve) => setTimeout(resolve, NEXT_CARD_FIRST_MS));
+            }
+        };
+        const stored = await dispatch(commit((library, moment) => answerCard(library, answer, moment), { onStored }));
+        if (!shownEarly) {
+            dispatch(reviewUpdated({ ...(stored && { round: graded(stored), revealed: false }), saving: false }));
+        }
     };
 }
 

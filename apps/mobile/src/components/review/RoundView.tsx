@@ -5,18 +5,15 @@ import { GOOD } from '@song/core/scheduling/scheduler';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { GradeButtons } from '@/components/review/GradeButtons';
 import { KeyHints } from '@/components/review/KeyHints';
 import { RoundBar } from '@/components/review/RoundBar';
-import { SourceLink } from '@/components/review/SourceLink';
+import { Shown } from '@/components/review/Shown';
 import { StudyCard } from '@/components/review/StudyCard';
 import { SwipeCard } from '@/components/review/SwipeCard';
+import { AnswerActions, QuestionActions } from '@/components/review/TurnActions';
 import { usePreparedClip } from '@/components/review/use-card-audio';
-import { GRADE_LOOK } from '@/components/review/wording';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { TextButton } from '@/components/ui/TextButton';
 import { SavedWordSheet } from '@/components/vocabulary/SavedWordSheet';
 import { useKeys } from '@/hooks/use-keys';
 import { useShownItem } from '@/hooks/use-native-language';
@@ -57,7 +54,7 @@ export function RoundView({ round }: { round: Round }) {
                     <>
                         <SwipeCard canGoBack={position > 0} onSwipe={swipe}>
                             <StudyCard
-                                key={`${position} ${cardId}`}
+                                turnKey={`${position} ${cardId}`}
                                 item={item}
                                 card={card}
                                 revealed={revealed}
@@ -67,29 +64,12 @@ export function RoundView({ round }: { round: Round }) {
                                 onEdit={() => setEditing(true)}
                             />
                         </SwipeCard>
-                        <View className="min-h-13 items-center justify-center">
-                            {revealed ? (
-                                <SourceLink item={item} />
-                            ) : (
-                                <TextButton tone="muted" label="Skip, or swipe left" onPress={() => swipe(1)} />
-                            )}
-                        </View>
-                        <View className="min-h-15 flex-row items-center gap-2">
-                            {!revealed && <Button grow label="Show answer" onPress={reveal} />}
-                            {canGrade && <GradeButtons card={card} onGrade={grade} />}
-                            {answer && (
-                                <>
-                                    <Button
-                                        grow
-                                        kind="secondary"
-                                        icon="undo"
-                                        label={`Undo ${GRADE_LOOK[answer.grade].name}`}
-                                        onPress={() => dispatch(undoTurn(position))}
-                                    />
-                                    <Button grow label="Next card" onPress={() => swipe(1)} />
-                                </>
-                            )}
-                        </View>
+                        <Shown when={!revealed}>
+                            <QuestionActions />
+                        </Shown>
+                        {revealed && (
+                            <AnswerActions item={item} card={card} position={position} given={answer?.grade} />
+                        )}
                         <KeyHints />
                     </>
                 ) : (

@@ -13,6 +13,8 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 
 interface StudyCardProps {
+    /** Differs from one turn to the next, also when the card is the same. */
+    turnKey: string;
     item: VocabItem;
     card: Card;
     revealed: boolean;
@@ -30,14 +32,14 @@ function stageOf({ reps, intervalDays, due }: Card, today: string): string {
     return due > today ? 'Extra practice' : 'Due';
 }
 
-export function StudyCard({ item, card, revealed, listening, answered, onReveal, onEdit }: StudyCardProps) {
+export function StudyCard({ turnKey, item, card, revealed, listening, answered, onReveal, onEdit }: StudyCardProps) {
     const today = useAppSelector(selectToday);
-    const { play, songMissing, failed } = useCardAudio(item, { revealed, listening });
+    const { play, songMissing, failed } = useCardAudio(item, { turnKey, revealed, listening });
     const audible = revealed || listening;
     useKeys({ r: () => play(), s: () => play(SLOW_RATE) }, { enabled: audible });
 
     return (
-        <CardMotion key={String(revealed)} kind={revealed ? 'flip' : 'slide'}>
+        <CardMotion turnKey={turnKey} revealed={revealed}>
             <View className="flex-1 overflow-hidden rounded-sheet border border-link bg-card">
                 <View className="min-h-12 flex-row items-center justify-between gap-3 px-4">
                     <Badge label={answered ? 'Graded' : stageOf(card, today)} />

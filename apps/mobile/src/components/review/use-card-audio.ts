@@ -20,23 +20,24 @@ export interface CardAudio {
 }
 
 interface Cue {
+    turnKey: string;
     revealed: boolean;
     /** The line is the question, and plays before the answer shows. */
     listening: boolean;
 }
 
-export function useCardAudio(item: VocabItem, { revealed, listening }: Cue): CardAudio {
+export function useCardAudio(item: VocabItem, { turnKey, revealed, listening }: Cue): CardAudio {
     const focused = useIsFocused();
     const accent = useAppSelector((state) => selectProfile(state)?.accent ?? null);
-    const [songMissing, setSongMissing] = useState(false);
-    const [failed, setFailed] = useState(false);
+    const [missingSongId, setMissingSongId] = useState<string | null>(null);
+    const [failedTurn, setFailedTurn] = useState<string | null>(null);
     const { text, lang, ttsUri, line, firstSongId: songId } = item;
 
     async function play(rate = 1) {
         const played =
             (await playClip(songId, line, rate)) ||
             (await pronounce({ text, variant: variantOf(lang, accent), songId, ttsUri }, rate));
-        setFailed(!played);
+        setFailedTurn(played ? null : turnKey);
     }
 
     const playOnCue = useEffectEvent(() => {
@@ -44,17 +45,17 @@ export function useCardAudio(item: VocabItem, { revealed, listening }: Cue): Car
             void play();
         }
     });
-    useEffect(() => playOnCue(), [revealed]);
+    useEffect(() => playOnCue(), [turnKey, revealed]);
 
     useEffect(() => {
         if (!focused) {
             return;
         }
-        void prepareClip(songId).then((found) => setSongMissing(!found));
+        void prepareClip(songId).then((found) => setMissingSongId(found ? null : songId));
         return stopSpeaking;
-    }, [focused, songId]);
+    }, [focused, songId, turnKey]);
 
-    return { play: (rate) => void play(rate), songMissing, failed };
+    return { play: (rate) => void play(rate), songMissing: missingSongId === songId, failed: failedTurn === turnKey };
 }
 
 /** Loads the song of the card that comes next. */
