@@ -47,6 +47,10 @@ export default defineConfig(
         plugins: { typed: typescript.plugin },
         rules: { 'typed/no-explicit-any': 'error' },
     },
+    {
+        ignores: ['apps/mobile/src/**'],
+        rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+    },
     { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
     { files: ['apps/mobile/jest.*.js'], languageOptions: { globals: globals.jest } },
     border(

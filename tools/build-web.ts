@@ -5,9 +5,10 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
 import { readConfig } from '../apps/server/src/config';
+import { finishExport } from './web/finish-export';
 
 const APP = 'apps/mobile';
-const FOLDERS = [`${APP}/src`, `${APP}/assets`, `${APP}/public`, 'packages/core/src'];
+const FOLDERS = [`${APP}/src`, `${APP}/assets`, `${APP}/public`, 'packages/core/src', 'tools/web'];
 const FILES = [`${APP}/app.config.js`, `${APP}/metro.config.js`, 'package-lock.json'];
 
 const changedAt = (path: string) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
@@ -27,6 +28,7 @@ if (sources.some((path) => changedAt(path) > changedAt(page))) {
         stdio: ['ignore', 'ignore', 'inherit'],
         env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
     });
+    finishExport(webDir);
     // A source saved during the build makes the next one run.
     utimesSync(page, startedAt, startedAt);
 }

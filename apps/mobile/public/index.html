@@ -2,7 +2,10 @@
 <html lang="en">
     <head>
         <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
         <meta name="color-scheme" content="light dark" />
         <title>%WEB_TITLE%</title>
         <style>
@@ -22,5 +25,11 @@
     <body>
         <noscript>This app needs JavaScript.</noscript>
         <div id="root"></div>
+        <script>
+            // The development server has no such file, and the app works without it.
+            addEventListener('load', () =>
+                setTimeout(() => navigator.serviceWorker?.register('/offline.js').catch(() => {}), 1000),
+            );
+        </script>
     </body>
 </html>

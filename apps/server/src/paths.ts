@@ -1,4 +1,4 @@
-// Every path that the server takes from its own place on disk. A packaged build changes only this file's answers.
+// Every path that the server takes from its own place on disk. They hold for `src` and for the bundle in `dist`.
 import { fileURLToPath } from 'node:url';
 
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../../${path}`, import.meta.url));
@@ -6,7 +6,8 @@ const fromRoot = (path: string) => fileURLToPath(new URL(`../../../${path}`, imp
 export const paths = {
     content: fromRoot('content'),
     web: fromRoot('apps/mobile/dist'),
-    data: fromRoot('.data'),
+    /** In the working folder, so that reinstalling the package keeps it. */
+    data: '.data',
     migrations: fromRoot('apps/server/migrations'),
-    worker: fromRoot('apps/server/src/worker-entry.mjs'),
+    worker: fileURLToPath(new URL('worker-entry.mjs', import.meta.url)),
 };

@@ -41,5 +41,6 @@ export function useKeys(actions: KeyActions, { enabled = true, inSheet = false }
         const listener = (event: KeyboardEvent) => onKey(event);
         document.addEventListener('keydown', listener, true);
         return () => document.removeEventListener('keydown', listener, true);
+        // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
     }, []);
 }

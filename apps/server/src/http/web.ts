@@ -7,12 +7,13 @@ import { join } from 'node:path';
 import { notFound } from './errors';
 
 export const IMMUTABLE = 'public, max-age=31536000, immutable';
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\d+x)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\d+x)?\.\w+(\.br)?$/;
 
 export async function serveWeb(app: FastifyInstance, root: string) {
     await app.register(fastifyStatic, {
         root,
         cacheControl: false,
+        preCompressed: true,
         setHeaders: (response, path) => {
             response.setHeader('cache-control', HASHED_NAME.test(path) ? IMMUTABLE : 'no-cache');
         },

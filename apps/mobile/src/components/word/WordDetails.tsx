@@ -112,6 +112,7 @@ export function WordDetails({ subject, active, toastAbove, onClose, ref }: WordD
     useImperativeHandle(ref, () => ({ close }));
 
     const greet = useEffectEvent(speak);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
     useEffect(() => (active ? afterPaint(() => void greet()) : undefined), [active, id]);
 
     useKeys(
