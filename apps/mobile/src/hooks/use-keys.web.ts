@@ -1,6 +1,7 @@
 // Keyboard shortcuts for the screen in front, by `KeyboardEvent.key` in lower case.
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { KeyActions, KeyOptions } from './use-keys';
 
@@ -24,7 +25,7 @@ function belongsToControl({ target, key }: KeyboardEvent): boolean {
 
 export function useKeys(actions: KeyActions, { enabled = true, inSheet = false }: KeyOptions = {}): void {
     const focused = useIsFocused();
-    const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const onKey = useLatestCallback((event: KeyboardEvent) => {
         const action = actions[event.key.toLowerCase()];
         const modified = event.metaKey || event.ctrlKey || event.altKey;
         if (!action || !enabled || !focused || modified || belongsToControl(event)) {
@@ -38,9 +39,7 @@ export function useKeys(actions: KeyActions, { enabled = true, inSheet = false }
     });
 
     useEffect(() => {
-        const listener = (event: KeyboardEvent) => onKey(event);
-        document.addEventListener('keydown', listener, true);
-        return () => document.removeEventListener('keydown', listener, true);
-        // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
-    }, []);
+        document.addEventListener('keydown', onKey, true);
+        return () => document.removeEventListener('keydown', onKey, true);
+    }, [onKey]);
 }

@@ -81,8 +81,12 @@ export function HoldAndDrag({ onHold, onDrag, onScrollByHand, children }: HoldHa
         () => (area.current ? listen(area.current, { onHold, onDrag, onScrollByHand }) : undefined),
         [onHold, onDrag, onScrollByHand],
     );
+    // Every View is a layer of its own, and a tap is tested against each. `static` and `z-auto` leave one a line.
     return (
-        <div ref={area} className="flex min-h-0 flex-1 select-none flex-col [-webkit-touch-callout:none]">
+        <div
+            ref={area}
+            className="flex min-h-0 flex-1 select-none flex-col [-webkit-touch-callout:none] [&_li_*]:static [&_li_*]:z-auto"
+        >
             {children}
         </div>
     );

@@ -52,7 +52,7 @@ function isSelected(selection: Selection | null, word: number): boolean {
     );
 }
 
-interface LyricLineProps {
+export interface LyricLineProps {
     session: PlayerSession;
     index: number;
     follow: boolean;
@@ -107,7 +107,7 @@ export const LyricLine = memo(function LyricLine({ session, index, follow, trans
             role="listitem"
             aria-current={current || undefined}
             className={classNames(
-                'flex-row rounded-card border py-2.5 pl-2.5 web:contain-content',
+                'flex-row rounded-card border py-2.5 pl-2.5 web:contain-content ',
                 current ? 'border-link bg-card' : 'border-transparent',
                 line.opensSection && index > 0 && 'mt-5',
             )}

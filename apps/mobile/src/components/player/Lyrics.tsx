@@ -1,9 +1,9 @@
 // The scrolling lyrics. With Follow on, the current line is kept a third of the way down.
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { memo, startTransition, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { HoldAndDrag } from '@/components/player/HoldAndDrag';
-import { LyricLine } from '@/components/player/LyricLine';
+import { LyricLine, type LyricLineProps } from '@/components/player/LyricLine';
 import type { PlayerSession } from '@/components/player/session';
 import { Button } from '@/components/ui/Button';
 import { COLUMN } from '@/components/ui/Screen';
@@ -27,6 +27,13 @@ function useDrawnLines(session: PlayerSession): number {
     );
     return Math.min(needed, total);
 }
+
+/** The lines from `index` on. In groups, React passes over a long song's other lines in a few steps. */
+const Screenful = memo(function Screenful({ index: first, ...shared }: LyricLineProps) {
+    return shared.session.pack.lines
+        .slice(first, first + SCREENFUL)
+        .map((line, at) => <LyricLine key={line.id} index={first + at} {...shared} />);
+});
 
 function BackToLine({ session }: { session: PlayerSession }) {
     const wandered = useSignal(session.wandered);
@@ -99,11 +106,11 @@ export function Lyrics({ session }: { session: PlayerSession }) {
                         className={`px-2 ${COLUMN}`}
                         style={{ paddingTop: TOP_PADDING, paddingBottom: height / 2 }}
                     >
-                        {Array.from({ length: drawn }, (_, index) => (
-                            <LyricLine
-                                key={index}
+                        {Array.from({ length: Math.ceil(drawn / SCREENFUL) }, (_, page) => (
+                            <Screenful
+                                key={page}
                                 session={session}
-                                index={index}
+                                index={page * SCREENFUL}
                                 follow={follow}
                                 translations={translations}
                             />

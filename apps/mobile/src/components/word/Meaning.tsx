@@ -2,6 +2,7 @@
 import { MAX_MEANING_LENGTH, type VocabItem } from '@song/core/records/schema';
 import { useState } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,6 +26,7 @@ interface MeaningProps {
 
 export function Meaning({ item: { meaning, meaningKind, meaningLang }, draft, onDraft, onSave }: MeaningProps) {
     const [saving, setSaving] = useState(false);
+    const edit = useLatestCallback(() => onDraft(meaning ?? ''));
 
     async function save() {
         setSaving(true);
@@ -69,11 +71,14 @@ export function Meaning({ item: { meaning, meaningKind, meaningLang }, draft, on
                     </Text>
                 ) : null}
             </View>
-            <EditButton label={meaning ? 'Edit meaning' : 'Add a meaning'} onPress={() => onDraft(meaning ?? '')} />
+            <IconButton
+                name="edit"
+                size={18}
+                color="muted"
+                className="-mr-2"
+                label={meaning ? 'Edit meaning' : 'Add a meaning'}
+                onPress={edit}
+            />
         </View>
     );
-}
-
-function EditButton(props: { label: string; onPress: () => void }) {
-    return <IconButton name="edit" size={18} color="muted" className="-mr-2" {...props} />;
 }

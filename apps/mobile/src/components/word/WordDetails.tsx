@@ -4,8 +4,9 @@ import type { Rating, VocabItem } from '@song/core/records/schema';
 import { foldForm } from '@song/core/text/fold';
 import type { Span } from '@song/core/timeline/span';
 import type { WordTarget } from '@song/core/vocabulary/edits';
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -62,7 +63,8 @@ export function WordDetails({ subject, active, toastAbove, onClose, ref }: WordD
     const forms = [...new Set(line.spans.map(({ offset, length }) => line.text.slice(offset, offset + length)))];
     const sungForm = forms.join(' … ');
 
-    async function speak() {
+    // These keep their identity, so that a new word redraws the sheet's text and none of its buttons.
+    const speak = useLatestCallback(async () => {
         const heard = await pronounce({
             text: item.text,
             variant: variantOf(lang, accent),
@@ -70,31 +72,31 @@ export function WordDetails({ subject, active, toastAbove, onClose, ref }: WordD
             ttsUri: item.ttsUri,
         });
         setSilentId(heard || (await playClip(firstSongId, sung ?? line)) ? null : id);
-    }
+    });
 
-    async function playSung() {
+    const playSung = useLatestCallback(async () => {
         if (!(await playClip(firstSongId, sung ?? line))) {
             await speak();
         }
-    }
+    });
 
-    async function saveDraft(): Promise<boolean> {
+    const saveDraft = useLatestCallback(async () => {
         const saved =
             draft === null || draft === (shown.meaning ?? '') || (await dispatch(editMeaning(target, draft))) !== null;
         if (saved) {
             setTyped(null);
         }
         return saved;
-    }
+    });
 
-    async function close() {
+    const close = useLatestCallback(async () => {
         if (draft === null || (await saveDraft())) {
             stopSpeaking();
             onClose();
         }
-    }
+    });
 
-    async function rate(rating: Rating) {
+    const rate = useLatestCallback(async (rating: Rating) => {
         const step = (await saveDraft()) && (await dispatch(rateWord(target, rating)));
         if (!step) {
             return;
@@ -107,13 +109,11 @@ export function WordDetails({ subject, active, toastAbove, onClose, ref }: WordD
             above: toastAbove,
             action: { label: 'Undo', onPress: () => dispatch(undo(step)) },
         });
-    }
+    });
 
     useImperativeHandle(ref, () => ({ close }));
 
-    const greet = useEffectEvent(speak);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
-    useEffect(() => (active ? afterPaint(() => void greet()) : undefined), [active, id]);
+    useEffect(() => (active ? afterPaint(() => void speak()) : undefined), [active, id, speak]);
 
     useKeys(
         {

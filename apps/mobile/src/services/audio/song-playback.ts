@@ -19,8 +19,8 @@ export interface PlaybackSettings {
 
 /** "Previous" this far into a line goes to its start, as on any music player. */
 const RESTART_MS = 1500;
-/** What is drawn now is seen about half a frame later. */
-const FRAME_LEAD_MS = 8;
+/** What is drawn now reaches the screen a frame later. */
+const FRAME_LEAD_MS = 17;
 /** A line is left this long before the next begins, so that a late frame doesn't sound the next one's start. */
 const LINE_GUARD_MS = 30;
 
