@@ -2,9 +2,9 @@
 const { version } = require('./package.json');
 
 const VARIANTS = {
-    development: { label: ' (Dev)', suffix: '.dev' },
-    preview: { label: ' (Preview)', suffix: '.preview' },
-    production: { label: '', suffix: '' },
+    development: { label: ' (Dev)', suffix: '.dev', iCloud: 'Development' },
+    preview: { label: ' (Preview)', suffix: '.preview', iCloud: 'Production' },
+    production: { label: '', suffix: '', iCloud: 'Production' },
 };
 const variant = VARIANTS[process.env.APP_VARIANT ?? 'production'];
 if (!variant) {
@@ -41,6 +41,7 @@ module.exports = {
         ['expo-secure-store', { faceIDPermission: false }],
         ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND }],
         'expo-notifications',
+        ['react-native-cloud-storage', { iCloudContainerEnvironment: variant.iCloud }],
         'expo-document-picker',
         './plugins/with-storage-size',
         'expo-apple-authentication',

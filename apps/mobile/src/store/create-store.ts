@@ -7,6 +7,7 @@ import { accountReducer } from './account-slice';
 import { draftReducer } from './draft-slice';
 import { libraryReducer, libraryUpdated, recordsRead } from './library-slice';
 import { songsReducer } from './songs-slice';
+import { syncReducer } from './sync-slice';
 import { reviewReducer } from './review-slice';
 
 const reducer = combineReducers({
@@ -14,6 +15,7 @@ const reducer = combineReducers({
     account: accountReducer,
     draft: draftReducer,
     songs: songsReducer,
+    sync: syncReducer,
     review: reviewReducer,
 });
 

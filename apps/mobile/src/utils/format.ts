@@ -1,9 +1,12 @@
 // Figures as the interface words them.
 
+export function figure(count: number): string {
+    // `toLocaleString` loads locale data at its first use, which would delay the first screen.
+    return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function plural(count: number, noun: string): string {
-    // The first use of a locale loads its data, which would delay the first screen.
-    const figure = count < 1000 ? count : count.toLocaleString('en');
-    return `${figure} ${noun}${count === 1 ? '' : 's'}`;
+    return `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function clockTime(ms: number): string {

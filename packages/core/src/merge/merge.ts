@@ -9,7 +9,7 @@ interface Stamped {
 }
 
 /** JSON with sorted keys, so equal records give equal text. */
-function canonical(record: object): string {
+export function canonical(record: object): string {
     return JSON.stringify(record, (_key, value: unknown) =>
         value && typeof value === 'object' && !Array.isArray(value)
             ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))

@@ -5,10 +5,14 @@ import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ProfileRows, type Choices } from '@/components/profile/ProfileRows';
+import { useRestore } from '@/components/settings/use-restore';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useTask } from '@/hooks/use-task';
 import { useAppDispatch } from '@/store/hooks';
 import { saveProfile } from '@/store/library-thunks';
 
@@ -20,6 +24,8 @@ const STEPS = [
 
 export function Onboarding() {
     const dispatch = useAppDispatch();
+    const restore = useRestore();
+    const { running, error, run } = useTask();
     const { top } = useSafeAreaInsets();
     const [choices, setChoices] = useState<Choices>({
         targetLang: null,
@@ -59,6 +65,14 @@ export function Onboarding() {
                     </View>
                     <ProfileRows choices={choices} onChange={setChoices} />
                     <Button label="Start learning" disabled={!targetLang || !nativeLang} onPress={start} />
+                    <View className="-mt-4">
+                        <TextButton
+                            label={running ? 'Restoring…' : 'Restore a backup'}
+                            disabled={running !== null}
+                            onPress={() => run('restore', restore)}
+                        />
+                        {error && <Notice kind="error" message={error} />}
+                    </View>
                 </View>
             </ScrollScreen>
         </View>

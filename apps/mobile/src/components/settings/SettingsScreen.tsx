@@ -1,13 +1,28 @@
+import { router } from 'expo-router';
+
+import { AccountRows } from '@/components/account/AccountRows';
 import { ProfileRows, type Choices } from '@/components/profile/ProfileRows';
+import { DataRows } from '@/components/settings/DataRows';
+import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
+import { ReminderRows } from '@/components/settings/ReminderRows';
+import { ChipChoice } from '@/components/ui/Chip';
+import { Row, RowGroup } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { saveProfile } from '@/store/library-thunks';
-import { selectProfile } from '@/store/selectors';
+import { saveProfile, setPreferences } from '@/store/library-thunks';
+import { selectPreferences, selectProfile } from '@/store/selectors';
+
+const THEMES = [
+    { value: 'system', label: 'System' },
+    { value: 'light', label: 'Light' },
+    { value: 'dark', label: 'Dark' },
+] as const;
 
 export function SettingsScreen() {
     const dispatch = useAppDispatch();
     const profile = useAppSelector(selectProfile);
+    const theme = useAppSelector((state) => selectPreferences(state).theme);
     if (!profile) {
         return null;
     }
@@ -22,7 +37,28 @@ export function SettingsScreen() {
         <ScrollScreen>
             <Section title="Learning">
                 <ProfileRows choices={profile} onChange={save} />
+                <ReminderRows time={profile.reminderTime} />
             </Section>
+            <Section title="Theme">
+                <ChipChoice
+                    label="Theme"
+                    options={THEMES}
+                    value={theme}
+                    onChange={(value) => dispatch(setPreferences({ theme: value }))}
+                />
+            </Section>
+            <Section title="Account">
+                <AccountRows />
+            </Section>
+            <Section title="Your data">
+                <DataRows />
+            </Section>
+            <Section title="About">
+                <RowGroup>
+                    <Row label="Credits and licences" onPress={() => router.push('/licences')} />
+                </RowGroup>
+            </Section>
+            <DeleteAccountRow />
         </ScrollScreen>
     );
 }

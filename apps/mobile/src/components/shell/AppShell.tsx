@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Onboarding } from '@/components/profile/Onboarding';
-import { Background } from '@/components/shell/Background';
+import { Background, DeviceBackground } from '@/components/shell/Background';
 import { LoadFailureScreen } from '@/components/shell/LoadFailureScreen';
 import { SaveErrorBanner } from '@/components/shell/SaveErrorBanner';
 import { KeyboardProvider } from '@/components/ui/Keyboard';
@@ -24,13 +24,12 @@ function Gate({ children }: { children: ReactNode }) {
     if (status === 'loading' || !fontsReady) {
         return null;
     }
-    if (!onboarded) {
-        return <Onboarding />;
-    }
+
     return (
         <>
-            {children}
-            <Background />
+            {onboarded ? children : <Onboarding />}
+            {onboarded && <Background />}
+            <DeviceBackground />
         </>
     );
 }

@@ -1,11 +1,22 @@
 // Work that goes on behind whichever screen is showing. Each job is one hook.
 import { useAccountUpkeep } from '@/hooks/use-account-upkeep';
+import { useReminder } from '@/hooks/use-reminder';
 import { useSoundReady } from '@/hooks/use-sound-ready';
+import { useSync } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
+import { useVocabularyPreload } from '@/hooks/use-vocabulary-preload';
+
+/** Runs before onboarding too: a new phone's profile may come from iCloud, and an erased one's reminder must stop. */
+export function DeviceBackground() {
+    useSync();
+    useReminder();
+    return null;
+}
 
 export function Background() {
     useToday();
     useSoundReady();
     useAccountUpkeep();
+    useVocabularyPreload();
     return null;
 }

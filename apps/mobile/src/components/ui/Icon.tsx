@@ -5,7 +5,7 @@ import { ICONS, type IconProps } from '@/components/ui/icons';
 import { useColors } from '@/context/theme-context';
 
 /** Loaded with the app's other fonts, so that an icon is one piece of text. */
-export const ICON_FONT: Record<string, number> = Ionicons.font;
+export const ICON_FONT: Record<string, string | number> = Ionicons.font;
 
 export function Icon({ name, size = 22, color = 'ink' }: IconProps) {
     const colors = useColors();

@@ -1,0 +1,10 @@
+// Hands a file to the learner, through the share sheet.
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export async function saveFile(name: string, mimeType: string, text: string): Promise<void> {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+}

@@ -1,0 +1,1 @@
+export { localOnlyStore as syncStore } from '@/services/sync/sync-store';
