@@ -135,7 +135,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await openWords(page);
         expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
         await button(page, 'Sort and filter').click();
-        await expect(button(page, 'Show 5 words')).toBeVisible();
+        await expect(page.getByRole('dialog', { name: 'Sort and filter' })).toHaveCSS('opacity', '1');
+        await page.waitForFunction(() => document.getAnimations().length === 0);
         expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     });
 }

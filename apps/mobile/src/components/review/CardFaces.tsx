@@ -73,7 +73,7 @@ function Meaning({ item: { meaning, meaningKind, phraseText } }: { item: VocabIt
 export function CardBack({ item }: { item: VocabItem }) {
     const { translation } = item.line;
     return (
-        <View aria-live="polite" className="grow items-center justify-center gap-5 px-5 py-3">
+        <View aria-live="polite" className="grow items-center justify-center gap-3 px-5">
             <View className="max-w-full items-center gap-1.5">
                 <Headword item={item} />
                 <PartOfSpeechLabel pos={item.pos} />

@@ -1,38 +1,31 @@
-// A card's entrance: the front slides in, and the back turns face up. Either can be read from the first frames.
+// Turns the card face up when it is revealed. The next card's front appears at once, with no motion to wait for.
 import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
-const SLIDE_FROM = 28;
-const TURN_FROM = -80;
-
-function createMotion() {
-    const [slide, turn] = [new Animated.Value(0), new Animated.Value(0)];
-    const rotateY = turn.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '1deg'] });
-    return { slide, turn, style: { flex: 1, transform: [{ perspective: 1200 }, { translateX: slide }, { rotateY }] } };
+function createFlip() {
+    const toTurn = new Animated.Value(0);
+    const rotateY = toTurn.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '-80deg'] });
+    return { toTurn, style: { flex: 1, transform: [{ perspective: 1200 }, { rotateY }] } };
 }
 
-interface CardMotionProps {
-    /** A new value plays the entrance again. */
-    turnKey: string;
-    revealed: boolean;
-    children: ReactNode;
-}
-
-export function CardMotion({ turnKey, revealed, children }: CardMotionProps) {
+export function CardMotion({ revealed, children }: { revealed: boolean; children: ReactNode }) {
     const still = useReducedMotion();
-    const [{ slide, turn, style }] = useState(createMotion);
+    const [{ toTurn, style }] = useState(createFlip);
 
     useLayoutEffect(() => {
-        if (still) {
-            return;
+        if (revealed && !still) {
+            toTurn.setValue(1);
+            const easing = Easing.out(Easing.cubic);
+            Animated.timing(toTurn, {
+                toValue: 0,
+                duration: 220,
+                easing,
+                useNativeDriver: Platform.OS !== 'web',
+            }).start();
         }
-        const moving = revealed ? turn : slide;
-        moving.setValue(revealed ? TURN_FROM : SLIDE_FROM);
-        const easing = Easing.out(Easing.cubic);
-        Animated.timing(moving, { toValue: 0, duration: 220, easing, useNativeDriver: Platform.OS !== 'web' }).start();
-    }, [turnKey, revealed, still, slide, turn]);
+    }, [revealed, still, toTurn]);
 
     return <Animated.View style={style}>{children}</Animated.View>;
 }

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { CardBack, CardFront } from '@/components/review/CardFaces';
 import { CardMotion } from '@/components/review/CardMotion';
+import { Shown } from '@/components/review/Shown';
 import { SLOW_RATE, useCardAudio } from '@/components/review/use-card-audio';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -39,17 +40,17 @@ export function StudyCard({ turnKey, item, card, revealed, listening, answered, 
     useKeys({ r: () => play(), s: () => play(SLOW_RATE) }, { enabled: audible });
 
     return (
-        <CardMotion turnKey={turnKey} revealed={revealed}>
+        <CardMotion revealed={revealed}>
             <View className="flex-1 overflow-hidden rounded-sheet border border-link bg-card">
                 <View className="min-h-12 flex-row items-center justify-between gap-3 px-4">
                     <Badge label={answered ? 'Graded' : stageOf(card, today)} />
-                    {revealed && (
+                    <Shown when={revealed}>
                         <TextButton
                             icon="edit"
                             label={`${item.status === 'known' ? 'Known' : `Level ${item.status}`} · Edit`}
                             onPress={onEdit}
                         />
-                    )}
+                    </Shown>
                 </View>
                 <ScrollView
                     tabIndex={revealed ? 0 : undefined}
@@ -61,21 +62,19 @@ export function StudyCard({ turnKey, item, card, revealed, listening, answered, 
                     ) : (
                         <CardFront item={item} listening={listening} onReveal={onReveal} />
                     )}
-                </ScrollView>
-                {audible && (failed || songMissing) && (
-                    <Text variant="caption" tone="muted" className="px-4 text-center">
-                        {failed
-                            ? 'No sound for this card right now.'
-                            : 'The song isn’t on this device, so the word is spoken.'}
-                    </Text>
-                )}
-                <View className="min-h-13 flex-row items-center justify-center gap-8">
-                    {audible && (
-                        <>
-                            <TextButton icon="speaker" label="Replay" onPress={() => play()} />
-                            <TextButton icon="slow" label="Slowly" onPress={() => play(SLOW_RATE)} />
-                        </>
+                    {audible && (failed || songMissing) && (
+                        <Text variant="caption" tone="muted" className="px-4 text-center">
+                            {failed
+                                ? 'No sound for this card right now.'
+                                : 'The song isn’t on this device, so the word is spoken.'}
+                        </Text>
                     )}
+                </ScrollView>
+                <View className="min-h-13 justify-center">
+                    <Shown when={audible} className="flex-row justify-center gap-8">
+                        <TextButton icon="speaker" label="Replay" onPress={() => play()} />
+                        <TextButton icon="slow" label="Slowly" onPress={() => play(SLOW_RATE)} />
+                    </Shown>
                 </View>
             </View>
         </CardMotion>

@@ -2,7 +2,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { variantOf } from '@song/core/language';
 import type { VocabItem } from '@song/core/records/schema';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { playClip, prepareClip } from '@/services/audio/clips';
 import { pronounce, stopSpeaking } from '@/services/audio/pronounce';
@@ -40,12 +41,12 @@ export function useCardAudio(item: VocabItem, { turnKey, revealed, listening }: 
         setFailedTurn(played ? null : turnKey);
     }
 
-    const playOnCue = useEffectEvent(() => {
+    const playOnCue = useLatestCallback(() => {
         if (focused && (revealed || listening)) {
             void play();
         }
     });
-    useEffect(() => playOnCue(), [turnKey, revealed]);
+    useEffect(() => playOnCue(), [playOnCue, turnKey, revealed]);
 
     useEffect(() => {
         if (!focused) {

@@ -1,7 +1,7 @@
 // A titled, modal sheet. Its content exists only while it is open.
 import { Actionsheet } from '@gluestack-ui/themed/build/components/Actionsheet';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetFrame } from '@/components/ui/SheetFrame';
@@ -24,9 +24,17 @@ export function Sheet(props: SheetProps) {
     return props.open ? <OpenSheet {...props} /> : null;
 }
 
+/** In a browser the modal is a dialog, and gluestack passes it no label. */
+function nameDialog(node: unknown, title: string): void {
+    if (Platform.OS === 'web' && node instanceof HTMLElement) {
+        node.closest('[aria-modal]')?.setAttribute('aria-label', title);
+    }
+}
+
 function OpenSheet({ title, onClose, pinned, footer, bare, children }: SheetProps) {
     return (
         <Actionsheet isOpen useRNModal onClose={onClose}>
+            <View ref={(node) => nameDialog(node, title)} />
             <SheetFrame open onClose={onClose}>
                 {bare ? (
                     children

@@ -12,7 +12,7 @@ test('the list is searched and filtered, and a swipe deletes a word until it is 
     renderRouter('apps/mobile/src/app', { initialUrl: '/vocabulary' });
     await screen.findByText('6 words', {}, { timeout: 10_000 });
 
-    fireEvent.changeText(screen.getByLabelText('Search words and meanings'), 'ENKI');
+    fireEvent.changeText(screen.getByLabelText('Search words'), 'ENKI');
     await screen.findByText('1 of 6 words');
     expect(screen.getByTestId('row-word')).toHaveTextContent('énkiwe');
     act(() =>

@@ -50,7 +50,7 @@ export function VocabularyScreen() {
                 <>
                     <View className="flex-row items-center gap-2 px-4 pt-3">
                         <View className="flex-1">
-                            <SearchField label="Search words and meanings" value={query} onChangeText={setQuery} />
+                            <SearchField label="Search words" value={query} onChangeText={setQuery} />
                         </View>
                         <FilterButton />
                     </View>
