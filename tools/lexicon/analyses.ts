@@ -1,19 +1,22 @@
 // Lists what each form may be a form of: by the written core, by the form table, by rule, or by guess.
 import type { Language } from '@song/core/language';
 import { grammarOf, hostsOf } from '@song/core/lexicon/grammar';
-import { applyEdit, editBetween, tableKey } from '@song/core/lexicon/pack';
+import { applyEdit, tableKey } from '@song/core/lexicon/pack';
+import { broadClass } from '@song/core/lexicon/tables';
 import type { CoreEntry } from '@song/core/lexicon/written';
 import type { PartOfSpeech } from '@song/core/song/schema';
 import { withoutAccents } from '@song/core/text/fold';
 
-import { type Example, inflectionsFor, learnEndings } from './endings';
+import { endingEdit, type Example, inflectionsFor, learnEndings } from './endings';
 import { type Inventory, type Lemma, OPEN_CLASSES } from './lemmas';
-import { add, ensure, ranked, readFormTable } from './sources';
+import { add, ensure, ranked } from './sources';
 
 export interface Analysis {
     lemma: Lemma;
     /** How far its source is believed, where the form table is 1. */
     trust: number;
+    /** A source lists the form under this lemma. */
+    listed: boolean;
     /** The share of the form's uses that it takes, once estimated. */
     share: number;
 }
@@ -24,46 +27,22 @@ export interface Form {
     analyses: Analysis[];
 }
 
-const TRUST = { core: 30, table: 1, headword: 0.6, host: 0.5, rule: 0.25, guess: 0.1 };
+const TRUST = {
+    core: 30,
+    table: 1,
+    headword: 0.7,
+    host: 0.5,
+    writtenRule: 0.6,
+    rule: 0.25,
+    compound: 0.2,
+    guess: 0.03,
+};
 const FEWEST_RULE_USES = 5;
-const MOST_RULES = 14;
-
-/** The form table cites Turkish verbs by their stem, where dictionaries give the infinitive. */
-function citations(lang: Language, text: string, inventory: Inventory, infinitives: Map<string, string>): Lemma[] {
-    const infinitive = lang === 'tr' ? infinitives.get(text) : undefined;
-    if (!infinitive) {
-        return inventory.named(text);
-    }
-    const others = (inventory.byKey.get(text) ?? []).filter(({ pos }) => pos !== 'VERB' && pos !== 'PROPN');
-    return [inventory.register(infinitive, 'VERB', 'form table', 1), ...others];
-}
-
-/** The form table's lemmas for each form that passes the test. */
-export function readAttested(lang: Language, inventory: Inventory, wanted: (form: string, lemma: string) => boolean) {
-    const pairs: [string, string][] = [];
-    const infinitives = new Map<string, string>();
-    for (const [spelled, lemma] of readFormTable(lang)) {
-        const form = tableKey(spelled, lang);
-        if (
-            lang === 'tr' &&
-            form.startsWith(lemma) &&
-            /^m[ae](k|kt[ae]|dan|den|dı|di)$/.test(form.slice(lemma.length))
-        ) {
-            infinitives.set(lemma, `${form.slice(0, lemma.length + 2)}k`);
-        }
-        if (wanted(form, lemma)) {
-            pairs.push([form, lemma]);
-        }
-    }
-    const cited = new Map<string, Lemma[]>();
-    const attested = new Map<string, Lemma[]>();
-    for (const [form, text] of pairs) {
-        const lemmas = ensure(cited, text, () => citations(lang, text, inventory, infinitives));
-        const earlier = attested.get(form);
-        attested.set(form, earlier ? [...new Set([...earlier, ...lemmas])] : lemmas);
-    }
-    return attested;
-}
+const MOST_RULES = 16;
+/** A lemma with this many forms is no mere form of a word of another class. */
+const OWN_PARADIGM = 6;
+/** In these, the form table strips derivations too, so a longer headword that fits is the better lemma. */
+const OVER_STEMMED: Language[] = ['tr', 'id'];
 
 function examplesOf(attested: Map<string, Lemma[]>, frequencies: Map<string, number>): Example[] {
     return [...attested].flatMap(([form, lemmas]) => {
@@ -78,7 +57,7 @@ function examplesOf(attested: Map<string, Lemma[]>, frequencies: Map<string, num
 function learnRules(examples: Example[]): Map<string, [added: string, pos: PartOfSpeech][]> {
     const counts = new Map<string, Map<string, number>>();
     for (const { form, lemma, pos, weight } of examples) {
-        const edit = editBetween(form, lemma);
+        const edit = endingEdit(form, lemma);
         if (edit.cut < form.length - 1 && form !== lemma) {
             add(
                 ensure(counts, form.slice(-edit.cut - 1), () => new Map()),
@@ -98,6 +77,28 @@ function learnRules(examples: Example[]): Map<string, [added: string, pos: PartO
     );
 }
 
+/**
+ * Dictionaries and the form table both list some inflected forms as headwords. One that is also a form of a
+ * better attested lemma is doubted, most of all in the same part of speech.
+ */
+function doubt({ lemma }: Analysis, text: string, all: Analysis[]): number {
+    if (lemma.key !== text || lemma.source === 'written' || lemma.pos === 'PROPN') {
+        return 1;
+    }
+    const own = lemma.source === 'dictionary' ? lemma.support : 0.25;
+    const doubts = all
+        .filter((rival) => rival.lemma.key !== text && ['written', 'dictionary'].includes(rival.lemma.source))
+        .map((rival) => {
+            const ratio = own / Math.min(8, rival.lemma.support);
+            const same = broadClass(rival.lemma.pos) === broadClass(lemma.pos);
+            return Math.max(
+                rival.listed ? 0.02 : 0.1,
+                same ? ratio * (rival.listed ? 0.2 : 0.7) : lemma.forms >= OWN_PARADIGM ? 1 : ratio * 2.5,
+            );
+        });
+    return Math.min(1, ...doubts);
+}
+
 export function analyseForms(
     frequencies: Map<string, number>,
     attested: Map<string, Lemma[]>,
@@ -105,69 +106,117 @@ export function analyseForms(
     core: CoreEntry[],
     lang: Language,
 ): Form[] {
+    const grammar = grammarOf(lang);
     const examples = examplesOf(attested, frequencies);
     const rules = learnRules(examples);
     const endings = learnEndings(examples.filter(({ weight }, index) => weight === 1 || index % 3 === 0));
     const written = new Map<string, Lemma[]>();
     for (const { lemma, pos, forms } of core) {
-        forms.forEach((form) =>
-            ensure(written, tableKey(form, lang), () => []).push(inventory.register(lemma, pos, 'written', 0)),
-        );
+        const registered = inventory.register(lemma, pos, 'written', 0);
+        forms.forEach((form) => ensure(written, tableKey(form, lang), () => []).push(registered));
     }
-    const grammar = grammarOf(lang);
+    const byPlainKey = new Map<string, Lemma[]>();
+    inventory.byKey.forEach((lemmas, key) => ensure(byPlainKey, withoutAccents(key), () => []).push(...lemmas));
     const guesses = new Map<string, Lemma>();
     const commonest = new Map<string, number>();
 
-    return [...frequencies].flatMap(([text, frequency]) => {
-        const found = new Map<Lemma, number>();
-        const offer = (lemma: Lemma, trust: number) => found.set(lemma, found.get(lemma) ?? trust);
-        const listed = written.get(text) ?? [];
-        listed.forEach((lemma, place) => offer(lemma, TRUST.core * 0.3 ** place));
-        const twin = ensure(commonest, withoutAccents(text), () => frequency);
-        if (listed.length === 0 || listed.some(({ pos }) => OPEN_CLASSES.includes(pos) && pos !== 'ADV')) {
-            attested.get(text)?.forEach((lemma) => offer(lemma, TRUST.table));
-            inventory.byKey
-                .get(text)
-                ?.forEach((lemma) => offer(lemma, lemma.source === 'written' ? TRUST.table : TRUST.headword));
-            // A rarer spelling of a common form, and unknown itself, is that form with its accents wrong.
-            if (found.size === 0 && twin > 2 * frequency) {
-                return [];
-            }
-            for (const host of found.size === 0 ? hostsOf(text, grammar) : []) {
-                const lemmas = attested.get(host) ?? attested.get(withoutAccents(host)) ?? [];
-                lemmas
-                    .filter(({ pos }) => !grammar.verbClitics || pos === 'VERB')
-                    .forEach((lemma) => offer(lemma, TRUST.host));
-            }
-            const unknown = found.size === 0;
-            for (let cut = 0; cut < text.length - 1; cut++) {
-                for (const [added, pos] of rules.get(text.slice(-cut - 1)) ?? []) {
-                    const lemma = inventory.byKey
-                        .get(applyEdit(text, { cut, add: added }))
-                        ?.find((each) => each.pos === pos);
-                    if (lemma) {
-                        offer(lemma, TRUST.rule);
-                    }
-                }
-            }
-            for (const inflection of unknown && text.length > 3 ? inflectionsFor(endings, text).slice(0, 4) : []) {
-                const { pos, weight } = inflection;
-                const key = applyEdit(text, inflection);
-                if (key.length > 2 && !inventory.byKey.get(key)?.some((lemma) => lemma.pos === pos)) {
-                    const spelled = lang === 'de' && pos === 'NOUN' ? key[0].toUpperCase() + key.slice(1) : key;
-                    const guess = ensure(guesses, `${pos} ${key}`, (): Lemma => ({
-                        key,
-                        text: spelled,
-                        pos,
-                        source: 'guess',
-                        support: 1,
-                        frequency: 0,
-                    }));
-                    offer(guess, TRUST.guess * Math.sqrt(weight));
+    function guessed(key: string, pos: PartOfSpeech): Lemma {
+        const text = lang === 'de' && pos === 'NOUN' ? key[0].toUpperCase() + key.slice(1) : key;
+        const known = inventory.byKey.get(key)?.find((lemma) => lemma.pos === pos);
+        return (
+            known ??
+            ensure(guesses, `${pos} ${key}`, (): Lemma => ({
+                key,
+                text,
+                pos,
+                source: 'guess',
+                support: 1,
+                forms: 0,
+                frequency: 0,
+            }))
+        );
+    }
+
+    function* byRule(text: string): Generator<[Lemma, number]> {
+        const plain = withoutAccents(text);
+        const stem = Math.max(
+            0,
+            ...(attested.get(text) ?? []).map(({ key }) => text.length - endingEdit(text, key).cut),
+        );
+        for (let cut = 0; cut < text.length - 1; cut++) {
+            for (const [added, pos] of rules.get(text.slice(-cut - 1)) ?? []) {
+                const key = applyEdit(text, { cut, add: added });
+                const exact = inventory.byKey.get(key)?.find((each) => each.pos === pos);
+                const loose = !exact && (plain !== text || lang === 'hu' || lang === 'pl');
+                const lemma = loose ? byPlainKey.get(withoutAccents(key))?.find((each) => each.pos === pos) : exact;
+                if (lemma) {
+                    const longer =
+                        OVER_STEMMED.includes(lang) && lemma.source === 'written' && text.length - cut > stem;
+                    const trust = longer ? 4 : lemma.source === 'written' ? TRUST.writtenRule : TRUST.rule;
+                    yield [lemma, exact || lang === 'el' ? trust : trust / 4];
                 }
             }
         }
-        const analyses = [...found].map(([lemma, trust]) => ({ lemma, trust, share: 0 }));
-        return analyses.length > 0 ? [{ text, frequency, analyses }] : [];
-    });
+    }
+
+    /** A compound inflects as its last part does. */
+    function* byGuess(text: string): Generator<[Lemma, number]> {
+        for (let at = 3; grammar.links.length > 0 && at < text.length - 3; at++) {
+            const heads = (attested.get(text.slice(at)) ?? []).filter(
+                ({ source, pos }) => source !== 'form table' && OPEN_CLASSES.includes(pos),
+            );
+            const front = text.slice(0, at);
+            if (
+                grammar.links.some(
+                    ([link]) => front.endsWith(link) && frequencies.has(front.slice(0, at - link.length)),
+                )
+            ) {
+                yield* heads.map(({ key, pos }): [Lemma, number] => [guessed(front + key, pos), TRUST.compound]);
+            }
+        }
+        for (const inflection of text.length > 3 ? inflectionsFor(endings, text).slice(0, 4) : []) {
+            if (text.length - inflection.cut > 2) {
+                yield [
+                    guessed(applyEdit(text, inflection), inflection.pos),
+                    TRUST.guess * Math.sqrt(inflection.weight),
+                ];
+            }
+        }
+    }
+
+    function analyse(text: string, frequency: number): Analysis[] {
+        const found = new Map<Lemma, Analysis>();
+        const offer = (lemma: Lemma, trust: number, listed = true) =>
+            ensure(found, lemma, () => ({ lemma, trust, listed, share: 0 }));
+        const twin = ensure(commonest, withoutAccents(text), () => frequency);
+        written.get(text)?.forEach((lemma, place) => offer(lemma, TRUST.core * 0.3 ** place));
+        if (found.size > 0 && ![...found.keys()].some(({ pos }) => OPEN_CLASSES.includes(pos) && pos !== 'ADV')) {
+            return [...found.values()];
+        }
+        attested.get(text)?.forEach((lemma) => offer(lemma, TRUST.table));
+        inventory.byKey.get(text)?.forEach((lemma) => offer(lemma, lemma.source === 'written' ? 2 : TRUST.headword));
+        // Lookup reads an unlisted contraction by its parts. In Ukrainian the apostrophe is a letter.
+        if (found.size === 0 && text.includes("'") && lang !== 'uk') {
+            return [];
+        }
+        // A rarer spelling of a common form, and unknown itself, is that form with its accents wrong.
+        if (found.size === 0 && twin > 2 * frequency) {
+            return [];
+        }
+        for (const host of found.size === 0 ? hostsOf(text, grammar) : []) {
+            const lemmas = attested.get(host) ?? attested.get(withoutAccents(host)) ?? [];
+            lemmas
+                .filter(({ pos }) => !grammar.verbClitics || pos === 'VERB')
+                .forEach((lemma) => offer(lemma, TRUST.host));
+        }
+        for (const [lemma, trust] of [...byRule(text), ...(found.size === 0 ? byGuess(text) : [])]) {
+            offer(lemma, trust, false);
+        }
+        const all = [...found.values()];
+        return all.map((analysis) => ({ ...analysis, trust: analysis.trust * doubt(analysis, text, all) }));
+    }
+
+    return [...frequencies]
+        .map(([text, frequency]) => ({ text, frequency, analyses: analyse(text, frequency) }))
+        .filter(({ analyses }) => analyses.length > 0);
 }

@@ -10,7 +10,8 @@ import type { Compiled } from '../../apps/server/src/lexicon/compiled';
 import { loadSenses } from '../../apps/server/src/lexicon/content';
 import { englishKey } from '../../apps/server/src/lexicon/translate';
 import { loadWritten } from '../../apps/server/src/lexicon/written';
-import { analyseForms, type Form, readAttested } from './analyses';
+import { analyseForms, type Form } from './analyses';
+import { readAttested } from './attested';
 import { type Endings, inflectionsFor, learnEndings } from './endings';
 import { estimateShares } from './estimate';
 import type { Headword } from './headwords';
@@ -20,13 +21,13 @@ import { add, ensure, ranked, readFrequencies } from './sources';
 /** What keeps a pair's pack under 3 MB. */
 const MOST = {
     forms: 130_000,
-    irregular: 25_000,
+    rare: 25_000,
     plain: 25_000,
     lemmas: 55_000,
     translated: 14_000,
     paradigms: 12_000,
 };
-const LEAST_SHARE = 0.02;
+const LEAST_SHARE = 0.01;
 /** A guessed lemma is kept only if it is this common. */
 const LEAST_GUESS_FREQUENCY = 4e-7;
 
@@ -40,7 +41,9 @@ function respell(frequencies: Map<string, number>, known: Set<string>, core: Cor
     for (const [form, frequency] of frequencies) {
         const elided = !written.has(form) && written.has(`${form}'`) ? `${form}'` : form;
         const spellings = sharp.has(form) ? [sharp.get(form) ?? form, ...(known.has(form) ? [form] : [])] : [elided];
-        spellings.forEach((spelling) => add(spelled, spelling, frequency / spellings.length));
+        spellings.forEach((spelling, place) =>
+            add(spelled, spelling, place === 0 || written.has(spelling) ? frequency : frequency / 10),
+        );
     }
     return spelled;
 }
@@ -69,9 +72,7 @@ function formRows(forms: Form[], kept: Set<Lemma>): Map<string, Item[]> {
     const rows = new Map<string, Item[]>();
     for (const { text, analyses } of forms) {
         const likely = analyses
-            .filter(
-                ({ share, trust, lemma }) => share >= LEAST_SHARE || (trust >= 1 && kept.has(lemma) && share > 1e-3),
-            )
+            .filter(({ share, listed, lemma }) => share >= LEAST_SHARE || (listed && kept.has(lemma) && share > 1e-3))
             .sort((a, b) => b.share - a.share)
             .slice(0, 4);
         if (rows.size < MOST.forms && (kept.has(likely[0].lemma) || likely[0].lemma.source !== 'guess')) {
@@ -85,23 +86,22 @@ function formRows(forms: Form[], kept: Set<Lemma>): Map<string, Item[]> {
     return rows;
 }
 
-/** Rare forms of common lemmas that the endings would not lead back to them. */
-function irregularRows(
-    attested: Map<string, Lemma[]>,
-    rows: Map<string, Item[]>,
-    endings: Endings,
-): [string, Item[]][] {
+/** Forms too rare for the frequency list: short ones of common lemmas first, and sooner if no ending leads to them. */
+function rareRows(attested: Map<string, Lemma[]>, rows: Map<string, Item[]>, endings: Endings): [string, Item[]][] {
     return [...attested]
         .filter(([form]) => !rows.has(form))
         .map(([form, lemmas]) => ({ form, lemma: lemmas.reduce((a, b) => (b.frequency > a.frequency ? b : a)) }))
-        .filter(
-            ({ form, lemma }) =>
-                form !== lemma.key &&
-                lemma.frequency > 0 &&
-                !inflectionsFor(endings, form).some((each) => applyEdit(form, each) === lemma.key),
-        )
-        .sort((a, b) => b.lemma.frequency / 3 ** b.form.length - a.lemma.frequency / 3 ** a.form.length)
-        .slice(0, MOST.irregular)
+        .filter(({ form, lemma }) => form !== lemma.key && lemma.frequency > 1e-8 && lemma.source !== 'form table')
+        .map(({ form, lemma }) => {
+            const regular = inflectionsFor(endings, form).some((each) => applyEdit(form, each) === lemma.key);
+            return {
+                form,
+                lemma,
+                worth: Math.sqrt(lemma.frequency) / (regular ? 5 : 1) / 1.6 ** (form.length - lemma.key.length),
+            };
+        })
+        .sort((a, b) => b.worth - a.worth)
+        .slice(0, MOST.forms + MOST.rare - rows.size)
         .map(({ form, lemma }) => [form, [inflectionOf(form, lemma, 1)]]);
 }
 
@@ -218,13 +218,13 @@ export function compileLanguage(lang: Language, headwords: Headword[]): Compiled
         const { key, pos } = of.reduce((a, b) =>
             b.frequency + b.support * 1e-12 > a.frequency + a.support * 1e-12 ? b : a,
         );
-        examples.push({ form, lemma: key, pos, weight: Math.min(0.5, forms.length / uncounted.length) });
+        examples.push({ form, lemma: key, pos, weight: Math.min(0.5, (3 * forms.length) / uncounted.length) });
     }
     const endings = learnEndings(examples);
     const rows = formRows(forms, new Set(lemmas));
     return {
         credits: LEXICON_CREDITS,
-        forms: buildTable([...rows, ...irregularRows(attested, rows, endings)]),
+        forms: buildTable([...rows, ...rareRows(attested, rows, endings)]),
         plain: plainTable(rows.keys()),
         endings: buildTable([...endings].map(([ending, inflections]) => [ending, inflections.map(encodeInflection)])),
         ...lemmaTables(lang, lemmas),

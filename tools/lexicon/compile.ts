@@ -13,7 +13,7 @@ import { SOURCES } from './sources';
 
 const VOTES = join(SOURCES, 'votes');
 const BROTLI = {
-    [constants.BROTLI_PARAM_QUALITY]: Number(process.env.BROTLI_QUALITY ?? 11),
+    [constants.BROTLI_PARAM_QUALITY]: 10,
     [constants.BROTLI_PARAM_LGWIN]: 24,
 };
 

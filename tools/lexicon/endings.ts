@@ -1,7 +1,8 @@
 // Learns from known forms what an ending says about a form's lemma and part of speech.
-import { editBetween, type Inflection } from '@song/core/lexicon/pack';
+import type { Edit, Inflection } from '@song/core/lexicon/pack';
 import { LONGEST_ENDING } from '@song/core/lexicon/readings';
 import type { PartOfSpeech } from '@song/core/song/schema';
+import { withoutAccents } from '@song/core/text/fold';
 
 import { add, ensure, ranked } from './sources';
 
@@ -15,16 +16,31 @@ export interface Example {
 export type Endings = Map<string, Inflection[]>;
 
 const FEWEST_EXAMPLES = 3;
-const MOST_INFLECTIONS = 8;
-const LEAST_SHARE = 0.015;
+const MOST_INFLECTIONS = 10;
+const LEAST_SHARE = 0.004;
 /** Letters before the part that changes, which tell one paradigm from another. */
 const CONTEXT = 4;
+
+/** An accent that moves or changes in the stem (δρόμος, ανθρώπου; Haus, Häuser) is no part of the ending. */
+export function endingEdit(form: string, lemma: string): Edit {
+    let shared = 0;
+    let sure = 0;
+    while (shared < Math.min(form.length, lemma.length)) {
+        if (form[shared] === lemma[shared]) {
+            sure = shared + 1;
+        } else if (withoutAccents(form[shared]) !== withoutAccents(lemma[shared])) {
+            break;
+        }
+        shared++;
+    }
+    return { cut: form.length - sure, add: lemma.slice(sure) };
+}
 
 /** An ending is kept only where it says something that the next shorter one doesn't. */
 export function learnEndings(examples: Example[]): Endings {
     const endings: Endings = new Map();
     const edits = examples.map(({ form, lemma, pos, weight }) => {
-        const edit = editBetween(form, lemma);
+        const edit = endingEdit(form, lemma);
         return {
             form,
             weight,
@@ -52,7 +68,11 @@ export function learnEndings(examples: Example[]): Endings {
                 .slice(0, MOST_INFLECTIONS);
             const { inherited } = group[0];
             const news = best.reduce((sum, [name, share]) => sum + Math.max(0, share - (inherited.get(name) ?? 0)), 0);
-            if (news > 0.15 && news * size > 1.5 && group.some(({ cut }) => length <= cut + CONTEXT + 2)) {
+            if (
+                (news > 0.12 || best.some(([name]) => name.includes(` ${length} `))) &&
+                news * size > 1.5 &&
+                group.some(({ cut }) => length <= cut + CONTEXT + 2)
+            ) {
                 const shares = new Map(best);
                 group.forEach((edit) => (edit.inherited = shares));
                 endings.set(

@@ -1,8 +1,7 @@
 // Shares each form's uses among its analyses by expectation–maximisation. A lemma explains a form as far as
 // the lemma is common, and as far as lemmas that end like it take that form.
-import { editBetween } from '@song/core/lexicon/pack';
-
 import type { Form } from './analyses';
+import { endingEdit } from './endings';
 import type { Inventory, Lemma } from './lemmas';
 import { ensure } from './sources';
 
@@ -16,6 +15,8 @@ const FULL_SAY = 1e-5;
 const SMOOTHING = 2;
 /** The least chance of a form that a source lists, however irregular it is. */
 const IRREGULAR = 0.004;
+/** Words favour their own forms, so a rare ending counts against a lemma less than its average says. */
+const EVENNESS = 0.75;
 const BELIEF: Record<Lemma['source'], number> = { written: 1.3, dictionary: 1, 'form table': 0.6, guess: 1 };
 
 function belief(lemma: Lemma, inventory: Inventory): number {
@@ -32,7 +33,7 @@ export function estimateShares(forms: Form[], inventory: Inventory): void {
     const rows = forms.map(({ text, frequency, analyses }) =>
         analyses.map((analysis) => {
             const { lemma } = analysis;
-            const { cut, add } = editBetween(text, lemma.key);
+            const { cut, add } = endingEdit(text, lemma.key);
             const rule = `${add}>${text.slice(text.length - cut)}`;
             const [narrow, wide] = [3, 1].map((length) => `${lemma.pos}${length}${lemma.key.slice(-length)}`);
             const prior = analysis.trust * ensure(beliefs, lemma, () => belief(lemma, inventory));
@@ -46,6 +47,7 @@ export function estimateShares(forms: Form[], inventory: Inventory): void {
             let sum = 0;
             for (const {
                 analysis,
+                frequency,
                 prior,
                 say,
                 counts: [narrowRule, narrow, wideRule, wide],
@@ -53,8 +55,11 @@ export function estimateShares(forms: Form[], inventory: Inventory): void {
                 // An analysis is no evidence for its own rule.
                 const widely = Math.max(0, wideRule.sum - say) / (wide.sum + 1);
                 const usual = (Math.max(0, narrowRule.sum - say) + SMOOTHING * widely) / (narrow.sum + SMOOTHING);
-                const chance = usual + (analysis.trust >= 0.5 ? IRREGULAR * analysis.trust : 1e-7);
-                analysis.share = round === 0 ? prior ** 2 : prior * chance * (analysis.lemma.frequency + 1e-14);
+                const chance = usual + (analysis.listed ? IRREGULAR : 1e-7);
+                const expected = analysis.lemma.frequency + 1e-14;
+                // A lemma that would make the form far commoner than it is doesn't follow this rule.
+                const excess = analysis.listed ? 0 : (usual * expected) / (4 * frequency);
+                analysis.share = round === 0 ? prior ** 2 : (prior * chance ** EVENNESS * expected) / (1 + excess ** 2);
                 sum += analysis.share;
             }
             row.forEach(({ analysis }) => (analysis.share /= sum));

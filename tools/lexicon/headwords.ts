@@ -95,6 +95,16 @@ function voteOnEnglish(graph: Graph, word: Node, shares: Map<Node, number>, sens
     return best.filter(([, vote]) => vote >= SECOND_MEANING * best[0][1]).map(([text]) => text);
 }
 
+/** An English word's commonest synonym stands in for it where another language has no word of its own. */
+function withSynonym(graph: Graph, word: Node, senses: Headword['senses']): string[] {
+    const sense = senses[0]?.[0] ?? '';
+    const chiefly = (other: Node) => (other.senses.get(sense) ?? 0) > 0.3 * total(other.senses);
+    const synonyms = (graph.english.get(sense) ?? []).filter(
+        (other) => other !== word && other.frequency > 0 && chiefly(other),
+    );
+    return [word, ...synonyms.sort((a, b) => b.frequency - a.frequency).slice(0, 1)].map(({ text }) => text);
+}
+
 function voteOnDirect(word: Node, senses: Headword['senses']): Headword['direct'] {
     const votes = new Map<Language, Map<string, number>>();
     for (const [other, weight] of word.translations) {
@@ -121,7 +131,7 @@ export function voteOnHeadwords(graph: Graph, lang: Language): Headword[] {
                 text: word.text,
                 pos: word.pos,
                 support: word.support,
-                english: lang === 'en' ? [word.text] : voteOnEnglish(graph, word, shares, senses),
+                english: lang === 'en' ? withSynonym(graph, word, senses) : voteOnEnglish(graph, word, shares, senses),
                 stated: word.senses.size > 0 || [...shares.keys()].some((other) => other.lang === 'en'),
                 senses: senses.slice(0, 3),
                 direct: voteOnDirect(word, senses),

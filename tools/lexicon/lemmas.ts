@@ -15,6 +15,8 @@ export interface Lemma {
     source: 'written' | 'dictionary' | 'form table' | 'guess';
     support: number;
     headword?: Headword;
+    /** How many forms the form table lists for it. */
+    forms: number;
     /** Its share of running text, once estimated. */
     frequency: number;
 }
@@ -31,7 +33,7 @@ export function createInventory(lang: Language, headwords: Headword[], glosses: 
         const key = tableKey(text, lang);
         const row = ensure(byKey, key, () => []);
         const known = row.find((lemma) => broadClass(lemma.pos) === broadClass(pos));
-        const lemma = known ?? { key, text, pos, source, support: 0, frequency: 0 };
+        const lemma = known ?? { key, text, pos, source, support: 0, forms: 0, frequency: 0 };
         if (!known) {
             row.push(lemma);
         }

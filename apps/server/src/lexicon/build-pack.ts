@@ -1,6 +1,7 @@
 // Builds a language pair's pack: the written content laid over the compiled open data.
 import type { Language } from '@song/core/language';
 import { decodeEntry, encodeEntry, encodeWeight, type Pack, tableKey } from '@song/core/lexicon/pack';
+import { rarity } from '@song/core/lexicon/related';
 import { buildTable, type Item, readTable } from '@song/core/lexicon/sorted-table';
 import { broadClass, entriesAt, listedReadings, type Reading } from '@song/core/lexicon/tables';
 import type { Entry } from '@song/core/lexicon/types';
@@ -16,6 +17,7 @@ import { loadWritten } from './written';
 const NEXT_READING = 0.3;
 /** What a reading counts that only the compiled data has. */
 const UNWRITTEN_READING = 0.15;
+const COMMON_RANK = 8000;
 const OPEN_CLASSES = ['NOUN', 'VERB', 'ADJ'];
 
 type Lemmas = Map<string, (Entry & Links)[]>;
@@ -69,6 +71,14 @@ function coreTable(pack: Pack, known: Lemmas, core: CoreEntry[], translator: Tra
         for (const form of new Set(gloss.forms)) {
             const row = rows.get(form) ?? [];
             rows.set(form, [...row, { entry, weight: NEXT_READING ** row.length }]);
+        }
+    }
+    // People leave apostrophes out: `youre` is you're, unless it is a common word itself.
+    for (const [form, row] of [...rows].filter(([each]) => /.'./.test(each))) {
+        const bare = form.replace(/'/g, '');
+        const listed: Reading | undefined = listedReadings(pack, bare)[0];
+        if (!rows.has(bare) && !(listed?.entry.meaning && rarity(listed.entry) < COMMON_RANK)) {
+            rows.set(bare, row);
         }
     }
     return buildTable(

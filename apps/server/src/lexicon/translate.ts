@@ -69,14 +69,16 @@ export function createTranslator(lang: Language, native: Language, senses: Sense
         return keys.map((key) => byEnglish?.get(key) ?? find(tables?.byEnglish, key)).find(Boolean);
     }
 
-    /** An English word is no meaning for itself. */
-    function inEnglish(meaning: string | null): Meaning {
-        return meaning === null || lang === 'en'
-            ? { meaning: null, meaningKind: 'exact' }
-            : { meaning, meaningKind: 'english' };
+    /** An English word is no meaning for itself, but its synonym is. */
+    function inEnglish(lemma: string, english: string | null): Meaning {
+        const meaning = english
+            ?.split('; ')
+            .filter((word) => lang !== 'en' || word !== lemma)
+            .join('; ');
+        return meaning ? { meaning, meaningKind: 'english' } : { meaning: null, meaningKind: 'exact' };
     }
 
-    function compiled({ pos, meaning, meaningKind, sense, direct }: Entry & Links): Meaning {
+    function compiled({ lemma, pos, meaning, meaningKind, sense, direct }: Entry & Links): Meaning {
         if (native === 'en') {
             return { meaning, meaningKind };
         }
@@ -85,15 +87,15 @@ export function createTranslator(lang: Language, native: Language, senses: Sense
         }
         const written = byEnglish?.get(englishKey(pos, headwordsOf(meaning ?? '')[0] ?? ''));
         const word = written ?? find(tables?.bySense, sense) ?? pivot(pos, meaning ?? '');
-        return word ? { meaning: word, meaningKind: 'approximate' } : inEnglish(meaning);
+        return word ? { meaning: word, meaningKind: 'approximate' } : inEnglish(lemma, meaning);
     }
 
-    function written({ pos, meanings }: Gloss, known?: Entry & Links): Meaning {
+    function written({ lemma, pos, meanings }: Gloss, known?: Entry & Links): Meaning {
         const usable = meanings.filter((meaning) => senses.has(meaning) || !isSenseId(meaning));
         const shared = usable.flatMap((id) => senses.get(id)?.words[native] ?? []);
         const english = usable.map((id) => senses.get(id)?.words.en ?? id);
         if (usable.length === 0) {
-            return known ? compiled(known) : inEnglish(null);
+            return known ? compiled(known) : inEnglish(lemma, null);
         }
         if (native === 'en' || senses.has(usable[0])) {
             return { meaning: joinSenses(native === 'en' ? english : shared), meaningKind: 'exact' };
@@ -109,7 +111,9 @@ export function createTranslator(lang: Language, native: Language, senses: Sense
             return { meaning: joinSenses(words), meaningKind: 'approximate' };
         }
         const fallback = known && compiled(known);
-        return fallback?.meaning && fallback.meaningKind !== 'english' ? fallback : inEnglish(joinSenses(english));
+        return fallback?.meaning && fallback.meaningKind !== 'english'
+            ? fallback
+            : inEnglish(lemma, joinSenses(english));
     }
 
     return { written, compiled };

@@ -1,5 +1,6 @@
 // What the written content says about one language's lemmas.
 import type { Language } from '@song/core/language';
+import { tableKey } from '@song/core/lexicon/pack';
 import { headwordsOf, sensePartOfSpeech, type SenseTable } from '@song/core/lexicon/senses';
 import { type CoreEntry, type Gloss, parseCore, parseMeanings } from '@song/core/lexicon/written';
 import { normalise } from '@song/core/text/fold';
@@ -29,8 +30,20 @@ function glossesFromSenses(lang: Language, senses: SenseTable): Gloss[] {
     return [...glosses.values()];
 }
 
+/** A noun, verb or adjective that one file spells with ё has it in all, so that it makes one card. */
+function restoreDots(glosses: Gloss[]): void {
+    const open = glosses.filter(({ pos }) => ['NOUN', 'VERB', 'ADJ'].includes(pos));
+    const keyOf = ({ lemma, pos }: Gloss) => `${pos} ${tableKey(lemma, 'ru')}`;
+    const dotted = new Map(open.filter(({ lemma }) => lemma.includes('ё')).map((gloss) => [keyOf(gloss), gloss.lemma]));
+    open.forEach((gloss) => (gloss.lemma = dotted.get(keyOf(gloss)) ?? gloss.lemma));
+}
+
 export function loadWritten(lang: Language, senses: SenseTable): Written {
     const core = parseCore(readContent(coreFile(lang)), lang).entries;
     const meanings = parseMeanings(readContent(meaningsFile(lang)), lang).entries;
-    return { core, glosses: [...core, ...meanings, ...glossesFromSenses(lang, senses)] };
+    const glosses = [...core, ...meanings, ...glossesFromSenses(lang, senses)];
+    if (lang === 'ru') {
+        restoreDots(glosses);
+    }
+    return { core, glosses };
 }

@@ -59,6 +59,9 @@ const AFTER: Partial<Record<PartOfSpeech, Odds>> = {
 };
 const AT_END: Odds = { DET: 0.1, ADP: 0.3, CCONJ: 0.2, SCONJ: 0.2, NOUN: 1.5, ADJ: 0.7 };
 const AFTER_VERB_CUE = 4;
+const BARE_NOUN = 0.35;
+/** Readings' weights are estimates, and surer than they should be. */
+const EVENNESS = 0.75;
 
 function afterOdds(grammar: Grammar, before: PartOfSpeech, pos: PartOfSpeech): number {
     if (grammar.adjectiveLast) {
@@ -117,8 +120,9 @@ export function chooseReadings(words: Candidate[], lang: Language, grammar: Gram
             const odds =
                 capitalOdds(lang, word, pos, cased) *
                 (cued && (pos === 'VERB' || pos === 'AUX') ? AFTER_VERB_CUE : 1) *
-                (closes ? (AT_END[pos] ?? 1) : 1);
-            return { entry, before, score: best + Math.log(weight * odds) };
+                (closes ? (AT_END[pos] ?? 1) : 1) *
+                (word.opensClause && !closes && grammar.articles && pos === 'NOUN' ? BARE_NOUN : 1);
+            return { entry, before, score: best + Math.log(weight ** EVENNESS * odds) };
         });
     });
     const entries: Entry[] = [];

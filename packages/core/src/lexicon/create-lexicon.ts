@@ -5,11 +5,12 @@ import { type Candidate, chooseReadings } from './context';
 import { type Grammar, grammarOf } from './grammar';
 import { type Pack, tableKey } from './pack';
 import { contractedReadings, readingsOf } from './readings';
-import { withRelatedMeaning } from './related';
+import { rarity, withRelatedMeaning } from './related';
 import { entriesAt, entryAs, listedReadings, type Reading } from './tables';
 import type { Entry, Lexicon, Word } from './types';
 
 const MOST_REMEMBERED = 20_000;
+const APOSTROPHE = /['‘’]/;
 const CLAUSE_BREAK = /[,;:.!?…()–—¿¡]/;
 const SENTENCE_BREAK = /[:.!?…("“„«¿¡–—]/;
 
@@ -18,7 +19,8 @@ function joinSeparableVerbs(pack: Pack, grammar: Grammar, words: Candidate[], en
     let verb = -1;
     words.forEach(({ form, opensClause }, index) => {
         verb = opensClause ? -1 : verb;
-        const closes = (words[index + 1]?.opensClause ?? true) || entries[index + 1].pos === 'CCONJ';
+        const closes =
+            (words[index + 1]?.opensClause ?? true) || ['CCONJ', 'SCONJ', 'ADP'].includes(entries[index + 1].pos);
         if (verb >= 0 && closes && grammar.particles.has(form)) {
             const joined = entryAs(entriesAt(pack, form + entries[verb].lemma), 'VERB');
             if (joined?.meaning) {
@@ -34,6 +36,7 @@ export function createLexicon(pack: Pack): Lexicon {
     const { lang, native } = pack;
     const grammar = grammarOf(lang);
     const remembered = new Map<string, Reading[]>();
+    const explained = new WeakMap<Entry, Entry>();
 
     function isEntry(form: string): boolean {
         const listed = listedReadings(pack, form);
@@ -55,25 +58,32 @@ export function createLexicon(pack: Pack): Lexicon {
         return readings;
     }
 
+    /** An apostrophe after a word marks a dropped sound, if the full word is far commoner than the bare one. */
+    function readClipped(form: string): Reading[] {
+        const [plain, contracted] = [read(form), contractedReadings(pack, grammar, `${form}'`)];
+        return contracted.length > 0 && rarity(contracted[0].entry) * 4 < rarity(plain[0].entry) ? contracted : plain;
+    }
+
+    function explain(entry: Entry): Entry {
+        if (entry.meaning === null && !explained.has(entry)) {
+            explained.set(entry, withRelatedMeaning(pack, grammar, entry));
+        }
+        return explained.get(entry) ?? entry;
+    }
+
     function lookUpLine(line: string): Word[] {
         const tokens = tokenise(line, lang, isEntry);
         const words = tokens.map(({ surface, offset }, index): Candidate => {
-            const before = tokens[index - 1];
+            const before = index > 0 ? tokens[index - 1] : null;
             const gap = before ? line.slice(before.offset + before.surface.length, offset) : '.';
             const form = foldForm(surface, lang);
-            const clipped = /['’]/.test(line.charAt(offset + surface.length)) && !/['‘’]/.test(gap);
-            const contracted = clipped ? contractedReadings(pack, grammar, `${form}'`) : [];
-            const readings = read(form);
+            const clipped = APOSTROPHE.test(line.charAt(offset + surface.length)) && !APOSTROPHE.test(gap);
             return {
                 form,
-                capitalised: surface[0] !== surface[0].toLowerCase(),
+                capitalised: surface[0] !== form[0] && surface[0] !== surface[0].toLowerCase(),
                 opensClause: gap !== ' ' && CLAUSE_BREAK.test(gap),
                 opensSentence: gap !== ' ' && SENTENCE_BREAK.test(gap),
-                readings:
-                    contracted.length > 0 &&
-                    (readings[0].entry.rank ?? Infinity) > (contracted[0].entry.rank ?? Infinity) * 4
-                        ? contracted
-                        : readings,
+                readings: clipped ? readClipped(form) : read(form),
             };
         });
         const entries = chooseReadings(words, lang, grammar);
@@ -81,7 +91,7 @@ export function createLexicon(pack: Pack): Lexicon {
             joinSeparableVerbs(pack, grammar, words, entries);
         }
         return tokens.map(({ surface, offset }, index) => {
-            const { lemma, pos, rank, meaning, meaningKind } = entries[index];
+            const { lemma, pos, rank, meaning, meaningKind } = explain(entries[index]);
             return { surface, offset, lemma, pos, rank, meaning, meaningKind };
         });
     }

@@ -6,6 +6,8 @@ type Swap = [from: string, to: string];
 export interface Grammar {
     /** Adjectives usually follow their noun. */
     adjectiveLast: boolean;
+    /** A noun seldom opens a clause without an article. */
+    articles: boolean;
     /** An infinitive can follow a preposition. */
     prepositionTakesVerb: boolean;
     /** Words that a verb follows. */
@@ -22,17 +24,18 @@ export interface Grammar {
     prefixes: string[];
     /** Endings of derived words, and of the words they come from. */
     derivations: Swap[];
-    /** What may join the parts of a compound; empty where compounds are written apart. */
-    links: string[];
+    /** How a compound's first part ends, and how it ends alone; empty where compounds are written apart. */
+    links: Swap[];
     /** The parts of separable verbs. */
     particles: Set<string>;
 }
 
 type Written = Partial<
-    Record<Exclude<keyof Grammar, 'adjectiveLast' | 'prepositionTakesVerb' | 'verbClitics'>, string>
+    Record<Exclude<keyof Grammar, 'adjectiveLast' | 'articles' | 'prepositionTakesVerb' | 'verbClitics'>, string>
 >;
 
 const ADJECTIVE_LAST: Language[] = ['es', 'fr', 'it', 'pt', 'ro', 'id'];
+const WITH_ARTICLES: Language[] = ['en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'el'];
 const PREPOSITION_TAKES_VERB: Language[] = ['es', 'fr', 'it', 'pt', 'id'];
 
 /** Lists are split by spaces; `a>b,c` swaps the ending a for b or c, and `-` is nothing. */
@@ -44,7 +47,7 @@ const WRITTEN: Record<Language, Written> = {
         clitics: "'s 'll 'd 've 're n't",
         prefixes: 're co over',
         derivations: 'ly>-,le ily>y ness>- iness>y er>-,e ing>-,e ed>-,e ment>- ation>e,ate ic>y,- al>- y>-,e ful>-',
-        links: '-',
+        links: '->-',
     },
     es: {
         beforeVerb: 'yo tú me te se nos le les no',
@@ -69,7 +72,7 @@ const WRITTEN: Record<Language, Written> = {
             'ab an auf aus ein mit nach vor weg zu zurück durch hin her los raus rein rum weiter zusammen be ver er',
         derivations:
             'in>- chen>-,e lein>- ung>en,n heit>- keit>- er>en,- end>en t>en lich>-,en,e ig>-,e isch>-,ie,ik bar>en',
-        links: '- s n en es e',
+        links: '->-,e,en s>- n>- en>- es>- e>-',
         particles:
             'ab an auf aus ein mit nach vor weg zu zurück durch hin her los raus rein rum um weiter zusammen fest vorbei statt teil dar',
     },
@@ -94,8 +97,9 @@ const WRITTEN: Record<Language, Written> = {
         clitics: "'s 't 'n",
         prefixes: 'af aan op uit in mee na voor weg toe terug door her be ver',
         derivations: 'tje>- je>- pje>- ing>en heid>- er>en,- ster>en end>en d>en lijk>-,en ig>-,e isch>ie,iek baar>en',
-        links: '- s en e',
-        particles: 'af aan op uit in mee na voor weg toe terug door om over neer los vast samen binnen',
+        links: '->- s>- en>- e>-',
+        particles:
+            'af aan op uit in mee na voor weg toe terug door om over neer los vast samen binnen dicht open achter thuis buiten',
     },
     sv: {
         beforeVerb: 'att jag du han hon vi ska kan vill måste',
@@ -103,7 +107,7 @@ const WRITTEN: Record<Language, Written> = {
         clitics: 's',
         prefixes: 'av an upp ut in med om på till för be åter',
         derivations: 't>- vis>- en>- het>- ning>a ing>a are>a ande>a ende>a ad>a d>a lig>-,a ig>-,a isk>i,ik,- bar>a',
-        links: '- s e o u',
+        links: '->-,a,e s>-,e e>- o>a u>a',
     },
     nb: {
         beforeVerb: 'å jeg du han hun vi skal kan vil må',
@@ -111,7 +115,7 @@ const WRITTEN: Record<Language, Written> = {
         clitics: 's',
         prefixes: 'av an opp ut inn med om på til for be gjen',
         derivations: 't>-,e vis>- het>- ning>e ing>e else>e er>e,- ende>e et>e lig>-,e ig>-,e isk>i,ikk,- bar>e',
-        links: '- s e',
+        links: '->-,e s>- e>-',
     },
     da: {
         beforeVerb: 'jeg du han hun vi skal kan vil må',
@@ -119,7 +123,7 @@ const WRITTEN: Record<Language, Written> = {
         clitics: 's',
         prefixes: 'af an op ud ind med om på til for be gen',
         derivations: 't>-,e vis>- hed>- ning>e ing>e else>e er>e,- ende>e et>e lig>-,e ig>-,e isk>i,ik,- bar>e',
-        links: '- s e',
+        links: '->-,e s>- e>-',
     },
     fi: {
         beforeVerb: 'minä sinä hän mä sä en et ei emme',
@@ -127,7 +131,7 @@ const WRITTEN: Record<Language, Written> = {
         clitics: 'kaan kään kin han hän ko kö pa pä nsa nsä mme nne ni si',
         derivations:
             'sti>- isesti>inen minen>a,ä,da,dä ja>a,da jä>ä,dä inen>-,i,a llinen>- uus>a,inen yys>ä,inen isuus>inen us>aa,a ys>ää,ä va>a vä>ä',
-        links: '- n en',
+        links: '->- n>- en>- s>nen',
     },
     pl: {
         beforeVerb: 'ja ty nie',
@@ -147,11 +151,13 @@ const WRITTEN: Record<Language, Written> = {
     },
     hu: {
         beforeVerb: 'nem ne én',
+        clitics:
+            'ban ben ról ről ból ből nak nek hoz hez höz tól től nál nél ért ként unk ünk ink nk om em öm od ed öd im id',
         inflectingPrefixes: 'leg',
         prefixes: 'meg el ki be fel föl le át rá össze vissza oda ide szét hozzá végig elő',
         derivations:
             'ás>-,ik és>-,ik ó>-,ik ő>-,ik ott>-,ik ett>-,ik ött>- t>-,ik ság>- ség>- i>- s>- os>- es>- ös>- ás>a és>e an>- en>- ul>- ül>- ú>- ű>- ható>- hető>- hat>-,ik het>-,ik bb>- abb>- ebb>- beli>- ikus>ia,ika',
-        links: '-',
+        links: '->-',
     },
     ro: {
         beforeVerb: 'să eu tu mă te se nu voi va vor',
@@ -218,6 +224,7 @@ export function grammarOf(lang: Language): Grammar {
     const written = WRITTEN[lang];
     return {
         adjectiveLast: ADJECTIVE_LAST.includes(lang),
+        articles: WITH_ARTICLES.includes(lang),
         prepositionTakesVerb: PREPOSITION_TAKES_VERB.includes(lang),
         beforeVerb: new Set(list(written.beforeVerb)),
         sung: swaps(written.sung),
@@ -226,7 +233,7 @@ export function grammarOf(lang: Language): Grammar {
         inflectingPrefixes: list(written.inflectingPrefixes),
         prefixes: list(written.prefixes),
         derivations: swaps(written.derivations),
-        links: list(written.links),
+        links: swaps(written.links),
         particles: new Set(list(written.particles)),
     };
 }

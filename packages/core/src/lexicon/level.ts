@@ -17,10 +17,10 @@ const RAREST_RANK = 12_000;
 const SHORT_SENTENCE = 3;
 const LONG_SENTENCE = 20;
 /** The mean rarity of the hardest texts, whose articles and pronouns are as common as anyone's. */
-const HIGHEST_RARITY = 0.6;
+const HIGHEST_RARITY = 0.85;
 const RARITY_WEIGHT = 0.8;
 /** The scores at which A2, B1, B2, C1 and C2 begin. */
-const THRESHOLDS = [26, 37, 48, 60, 72];
+const THRESHOLDS = [19, 34, 50, 70, 82];
 
 function between(value: number, low: number, high: number): number {
     return Math.min(1, Math.max(0, (value - low) / (high - low)));

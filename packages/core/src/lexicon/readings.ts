@@ -1,18 +1,24 @@
 // Every way to read a form: as listed, as repaired, or as its ending suggests.
+import type { PartOfSpeech } from '../song/schema';
 import { withoutAccents } from '../text/fold';
 import { type Grammar, hostsOf, swapEndings } from './grammar';
 import { applyEdit, decodeInflection, type Pack, tableKey } from './pack';
-import { rarity, splitCompound, withCompoundMeaning, withRelatedMeaning } from './related';
+import { rarity, splitCompound, withCompoundMeaning } from './related';
 import { findItems } from './sorted-table';
 import { bareEntry, entriesAt, entryAs, listedReadings, newEntry, type Reading } from './tables';
+import type { Entry } from './types';
 
 export const LONGEST_ENDING = 12;
 const LONGEST_WORD = 40;
 const SHORTEST_STEM = 2;
+const MOST_GUESSES = 16;
+const LEAST_TRUST = 0.02;
 /** Each shorter ending that matches counts this much of the one before. */
 const BACK_OFF = 0.3;
 /** A form that is only a rare word as typed, and a common one with its accents, lost its accents. */
 const RARE_RANK = 8000;
+/** A word with no meaning is taken for a sung spelling only of a word this common. */
+const COMMON_RANK = 1000;
 const VOCABLE =
     /^(?:[aeiou]+h+|h+[aeiou]+h*|m{2,}h*|h+m+|o{2,}|w[oh]+a?h*|y[ea]+h+|([lndp]a+|h[aeo]|[ou]h|[лн][ая])\1+)+$/;
 
@@ -65,29 +71,53 @@ function withoutAffixes(pack: Pack, grammar: Grammar, form: string): Reading[] {
     return firstFound([...long, ...long.map(withoutAccents)], (host) => listedReadings(pack, host));
 }
 
-/** What forms with this ending usually come from: the lemmas that the pack has, and the likeliest that it may lack. */
-function byEnding(pack: Pack, key: string): { known: Reading[]; guessed: Reading[] } {
-    const weights = new Map<string, { lemma: string; pos: Reading['entry']['pos']; weight: number }>();
+/** The lemma whose stem differs from this one only in its accents. */
+function reaccented(pack: Pack, lemma: string, pos: PartOfSpeech): Entry | undefined {
+    const plain = withoutAccents(lemma);
+    const spelling = findItems(pack.plain, plain)[0]?.[0] ?? plain;
+    return spelling === lemma ? undefined : entryAs(entriesAt(pack, spelling), pos);
+}
+
+interface Guess {
+    lemma: string;
+    pos: PartOfSpeech;
+    weight: number;
+}
+
+/** What forms with this ending usually come from, likeliest first. */
+function guessByEnding(pack: Pack, key: string): Guess[] {
+    const guesses: Guess[] = [];
     let trust = 1;
-    for (let length = Math.min(LONGEST_ENDING, key.length); length > 0; length--) {
+    for (let length = Math.min(LONGEST_ENDING, key.length - 1); length > 0 && trust > LEAST_TRUST; length--) {
         const inflections = findItems(pack.endings, key.slice(-length)).map(decodeInflection);
         for (const inflection of inflections.filter(({ cut }) => key.length - cut >= SHORTEST_STEM)) {
             const lemma = applyEdit(key, inflection);
-            const { pos } = inflection;
-            const weight = (weights.get(pos + lemma)?.weight ?? 0) + trust * inflection.weight;
-            weights.set(pos + lemma, { lemma, pos, weight });
+            const { pos, weight } = inflection;
+            const same = guesses.find((guess) => guess.pos === pos && guess.lemma === lemma);
+            if (same) {
+                same.weight += trust * weight;
+            } else {
+                guesses.push({ lemma, pos, weight: trust * weight });
+            }
         }
         trust *= inflections.length > 0 ? BACK_OFF : 1;
     }
-    const candidates = [...weights.values()].sort((a, b) => b.weight - a.weight).slice(0, 24);
-    const known = candidates.flatMap(({ lemma, pos, weight }) => {
-        const entry = entryAs(entriesAt(pack, lemma), pos);
-        return entry ? [{ entry, weight: Math.sqrt(weight / rarity(entry)) }] : [];
-    });
-    const guessed = candidates
-        .slice(0, 3)
-        .map(({ lemma, pos, weight }) => ({ entry: newEntry(pack, lemma, pos), weight }));
-    return { known, guessed };
+    return guesses.sort((a, b) => b.weight - a.weight).slice(0, MOST_GUESSES);
+}
+
+/** The guesses that the pack has, as they are or else with other accents. */
+function confirmed(pack: Pack, guesses: Guess[]): Reading[] {
+    const found = (some: Guess[], find: (guess: Guess) => Entry | undefined) =>
+        some.flatMap((guess) => {
+            const entry = find(guess);
+            return entry
+                ? [{ entry, weight: ((entry.meaning ? 1 : 0.2) * guess.weight ** 0.75) / rarity(entry) ** 0.4 }]
+                : [];
+        });
+    const exact = found(guesses, ({ lemma, pos }) => entryAs(entriesAt(pack, lemma), pos));
+    const likeliest = isMeant(exact) ? [] : guesses.slice(0, MOST_GUESSES / 2);
+    const readings = [...exact, ...found(likeliest, ({ lemma, pos }) => reaccented(pack, lemma, pos))];
+    return readings.sort((a, b) => b.weight - a.weight);
 }
 
 function asCompound(pack: Pack, grammar: Grammar, key: string): Reading[] {
@@ -101,11 +131,11 @@ function asCompound(pack: Pack, grammar: Grammar, key: string): Reading[] {
 
 function unlistedReadings(pack: Pack, grammar: Grammar, form: string): Reading[] {
     const key = tableKey(form, pack.lang);
-    const { known, guessed } = byEnding(pack, key);
+    const guesses = guessByEnding(pack, key);
     const name = { entry: newEntry(pack, key, 'PROPN'), weight: 0.05 };
     const attempts = [
         () => (form.includes("'") ? contractedReadings(pack, grammar, form) : []),
-        () => known,
+        () => confirmed(pack, guesses),
         () => withAccents(pack, key),
         () => withoutAffixes(pack, grammar, key),
         () => respelled(pack, grammar, key),
@@ -117,6 +147,9 @@ function unlistedReadings(pack: Pack, grammar: Grammar, form: string): Reading[]
             return readings;
         }
     }
+    const guessed = guesses
+        .slice(0, 3)
+        .map(({ lemma, pos, weight }) => ({ entry: newEntry(pack, lemma, pos), weight }));
     return [...(guessed.length > 0 ? guessed : [{ entry: bareEntry(key, 'X'), weight: 1 }]), name];
 }
 
@@ -131,8 +164,14 @@ function plainReadings(pack: Pack, grammar: Grammar, form: string): Reading[] {
     if (listed.length === 0) {
         return unlistedReadings(pack, grammar, form);
     }
-    const accented = isMeant(listed) ? [] : withAccents(pack, form);
-    return isMeant(accented) && rarity(accented[0].entry) < RARE_RANK ? accented : listed;
+    const typedPlain = form === withoutAccents(form) || !isMeant(listed);
+    const accented = typedPlain ? withAccents(pack, form) : [];
+    const limit = isMeant(listed) ? rarity(listed[0].entry) / 5 : RARE_RANK;
+    if (isMeant(accented) && rarity(accented[0].entry) < limit) {
+        return accented;
+    }
+    const sung = isMeant(listed) || listed[0].entry.pos === 'PROPN' ? [] : respelled(pack, grammar, form);
+    return sung.length > 0 && rarity(sung[0].entry) < COMMON_RANK ? sung : listed;
 }
 
 /** Takes a folded form, and gives at least one reading. */
@@ -143,8 +182,5 @@ export function readingsOf(pack: Pack, grammar: Grammar, form: string): Reading[
     if (form.length > LONGEST_WORD) {
         return [{ entry: bareEntry(form, 'X'), weight: 1 }];
     }
-    return plainReadings(pack, grammar, form).map(({ entry, weight }) => ({
-        entry: withRelatedMeaning(pack, grammar, entry),
-        weight,
-    }));
+    return plainReadings(pack, grammar, form);
 }

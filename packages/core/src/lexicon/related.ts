@@ -21,10 +21,7 @@ function canBePart(part: string, entry: Entry): boolean {
 }
 
 function firstPart(pack: Pack, grammar: Grammar, text: string): Entry | undefined {
-    const stems = grammar.links
-        .filter((link) => text.endsWith(link))
-        .map((link) => text.slice(0, text.length - link.length));
-    const parts = stems.filter((stem) => stem.length >= SHORTEST_PART);
+    const parts = swapEndings(text, grammar.links, SHORTEST_PART);
     const entries = parts.flatMap((part) => entriesAt(pack, part).filter((entry) => canBePart(part, entry)));
     const meant = entries.filter((entry) => entry.meaning).sort((a, b) => rarity(a) - rarity(b));
     return meant[0] ?? listedReadings(pack, text).find(({ entry }) => entry.meaning && canBePart(text, entry))?.entry;
@@ -79,7 +76,10 @@ export function withRelatedMeaning(pack: Pack, grammar: Grammar, entry: Entry): 
     };
     const first = (words: string[]) => words.reduce<Entry | undefined>((found, word) => found ?? find(word), undefined);
     const sources = [key, ...swapEndings(key, grammar.derivations, SHORTEST_PART)];
-    const source = first(sources);
+    // A participle that is listed as an adjective is also a form of its verb.
+    const source =
+        first(sources) ??
+        listedReadings(pack, key).find((other) => other.entry.meaning && other.entry.pos !== 'PROPN')?.entry;
     if (source) {
         return borrow(entry, [source]);
     }

@@ -3,6 +3,8 @@
 
 export type Item = (string | number)[];
 
+const [TAB, NEWLINE, BAR] = ['\t', '\n', '|'].map((separator) => separator.charCodeAt(0));
+
 function clean(field: string | number): string {
     return String(field).replace(/[\t\n|]/g, ' ');
 }
@@ -14,38 +16,57 @@ export function buildTable(rows: Iterable<[key: string, items: Item[]]>): string
         .join('');
 }
 
-function splitItems(text: string): string[][] {
-    return text.split('\t').map((item) => item.split('|'));
+/** Reads the items that start at `start`, up to the end of their row. */
+function readItems(table: string, start: number): string[][] {
+    const items: string[][] = [];
+    let item: string[] = [];
+    for (let from = start, at = start; at < table.length; at++) {
+        const code = table.charCodeAt(at);
+        if (code === BAR || code <= NEWLINE) {
+            item.push(table.slice(from, at));
+            from = at + 1;
+        }
+        if (code <= NEWLINE) {
+            items.push(item);
+            item = [];
+        }
+        if (code === NEWLINE) {
+            break;
+        }
+    }
+    return items;
 }
 
+/** A binary search over characters: it lands inside a row, and steps back to that row's start. */
 export function findItems(table: string, key: string): string[][] {
     let low = 0;
     let high = table.length;
     while (low < high) {
-        const start = table.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
-        const tab = table.indexOf('\t', start);
-        const found = table.slice(start, tab);
-        if (key < found) {
+        const middle = (low + high) >> 1;
+        let start = middle;
+        while (start > 0 && table.charCodeAt(start - 1) !== NEWLINE) {
+            start--;
+        }
+        let at = 0;
+        while (at < key.length && key.charCodeAt(at) === table.charCodeAt(start + at)) {
+            at++;
+        }
+        const order = (at < key.length ? key.charCodeAt(at) : TAB) - table.charCodeAt(start + at);
+        if (order === 0) {
+            return readItems(table, start + at + 1);
+        }
+        if (order < 0) {
             high = start;
-            continue;
+        } else {
+            low = middle + 1;
         }
-        const end = table.indexOf('\n', tab);
-        if (key === found) {
-            return splitItems(table.slice(tab + 1, end));
-        }
-        if (end < low) {
-            break;
-        }
-        low = end + 1;
     }
     return [];
 }
 
 export function* readTable(table: string): Generator<[key: string, items: string[][]]> {
-    for (const row of table.split('\n')) {
-        const tab = row.indexOf('\t');
-        if (tab > 0) {
-            yield [row.slice(0, tab), splitItems(row.slice(tab + 1))];
-        }
+    for (let start = 0; start < table.length; start = table.indexOf('\n', start) + 1 || table.length) {
+        const tab = table.indexOf('\t', start);
+        yield [table.slice(start, tab), readItems(table, tab + 1)];
     }
 }

@@ -1,7 +1,8 @@
 // Brings the many ways of writing a word to one. Nothing here depends on the device's locale.
 import type { Language } from '../language';
 
-const PLAIN = /^[a-z]*$/;
+/** Lower-case letters that folding leaves alone, which spares most words the work. */
+const FOLDED = /^[a-zß-öø-ÿąćčďęěğıłńňőřśšťůűźżžășțά-ώа-яёєії']*$/;
 const APOSTROPHES = /[’‘ʼ`´]/g;
 const HYPHENS = /[\u2010\u2011]/g;
 const INVISIBLE = /[\u00ad\u200b-\u200d\u2060\ufeff]/g;
@@ -42,7 +43,8 @@ export function lowerCase(text: string, lang: Language): string {
 
 /** The spelling under which a form is listed: standard and lower-case, with its accents. */
 export function foldForm(text: string, lang: Language): string {
-    return PLAIN.test(text) ? text : lowerCase(normalise(text, lang), lang);
+    const lower = lowerCase(text, lang);
+    return FOLDED.test(lower) ? lower : lowerCase(normalise(text, lang), lang);
 }
 
 /** Takes lower-case, composed text. */

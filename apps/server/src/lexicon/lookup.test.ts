@@ -1,0 +1,122 @@
+// Lookup over the real packs.
+import type { Language } from '@song/core/language';
+import { createLexicon } from '@song/core/lexicon/create-lexicon';
+import { estimateLevel } from '@song/core/lexicon/level';
+import { decodePack, encodePack } from '@song/core/lexicon/pack';
+import type { Lexicon } from '@song/core/lexicon/types';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { buildPack } from './build-pack';
+
+const built = new Map<string, Lexicon>();
+
+function lexicon(lang: Language, native: Language = lang === 'en' ? 'es' : 'en'): Lexicon {
+    const found = built.get(lang + native) ?? createLexicon(buildPack(lang, native));
+    built.set(lang + native, found);
+    return found;
+}
+
+const lemmas = (lang: Language, line: string) =>
+    lexicon(lang)
+        .lookUpLine(line)
+        .map(({ lemma }) => lemma)
+        .join(' ');
+
+describe('lemmas', () => {
+    it.each<[Language, string, string]>([
+        ['fr', "J’écoute l'orage", 'je écouter le orage'],
+        ['fr', "Aujourd’hui quelqu'un chante", "aujourd'hui quelqu'un chanter"],
+        ['fr', "Vois-tu l'arc-en-ciel", 'voir tu le arc-en-ciel'],
+        ['nl', "'Twee foto's'", 'twee foto'],
+        ['uk', "сім'я сім’я сімʼя", "сім'я сім'я сім'я"],
+        ['tr', 'IŞIK İÇİN', 'ışık için'],
+        ['tr', 'ışık için', 'ışık için'],
+        ['el', 'ΔΡΟΜΟΣ Δρόμος', 'δρόμος δρόμος'],
+        ['el', 'πότε ποτέ', 'πότε ποτέ'],
+        ['es', `canción ${'canción'.normalize('NFD')}`, 'canción canción'],
+        ['es', 'si sí', 'si sí'],
+        ['ru', 'доро́га дорога ёлка елка', 'дорога дорога ёлка ёлка'],
+        ['ru', 'мой', 'мой'],
+        ['de', 'Ich rufe dich morgen an', 'ich anrufen du morgen anrufen'],
+    ])('%s: %s', (lang, line, expected) => {
+        expect(lemmas(lang, line)).toBe(expected);
+    });
+
+    it.each<[Language, string, string]>([
+        ['es', "CORAZON pa' bailar", 'corazón para bailar'],
+        ['es', 'cántamelo', 'cantar'],
+        ['de', "ich hab' Traeume", 'ich haben Traum'],
+        ['en', "dancin' looove", 'dance love'],
+        ['en', 'gonna', 'be going to'],
+    ])('as typed, %s: %s', (lang, line, expected) => {
+        expect(lemmas(lang, line)).toBe(expected);
+        expect(
+            lexicon(lang)
+                .lookUpLine(line)
+                .map(({ meaning }) => meaning),
+        ).not.toContain(null);
+    });
+
+    it('reads a word by its neighbours and its capital', () => {
+        expect(
+            lexicon('en')
+                .lookUpLine('I love your love')
+                .map(({ pos }) => pos),
+        ).toEqual(['PRON', 'VERB', 'DET', 'NOUN']);
+        expect(lemmas('de', 'Wir leben das Leben')).toMatch(/leben \S+ Leben$/);
+    });
+});
+
+describe('meanings', () => {
+    it('are exact between any two languages for a shared sense', () => {
+        expect(lexicon('es', 'fi').lookUpLine('lunas')).toMatchObject([
+            { lemma: 'luna', meaning: 'kuu', meaningKind: 'exact' },
+        ]);
+    });
+
+    it('are approximate for a compound that no dictionary has', () => {
+        expect(lexicon('de').lookUpLine('Mondkatzen')).toMatchObject([
+            { lemma: 'Mondkatze', pos: 'NOUN', meaning: 'moon + cat', meaningKind: 'approximate' },
+        ]);
+    });
+
+    it('are missing, not invented, for what is no word', () => {
+        expect(lexicon('es').lookUpLine('xqzkw')).toMatchObject([{ meaning: null, rank: null }]);
+        expect(lexicon('es').lookUpLemma('xqzkw')).toBeNull();
+    });
+});
+
+it('answers for any text, with every word where the line has it', () => {
+    const text = fc.oneof(
+        fc.string({ unit: 'binary' }),
+        fc.string({ unit: fc.constantFrom(..."aeinslrtİßΣόоя'’- .|\t") }),
+    );
+    fc.assert(
+        fc.property(fc.constantFrom<Language>('fr', 'de', 'tr', 'el', 'ru'), text, (lang, line) => {
+            for (const { surface, offset, lemma } of lexicon(lang).lookUpLine(line)) {
+                expect(line.startsWith(surface, offset)).toBe(true);
+                expect(lemma).not.toBe('');
+            }
+        }),
+        { numRuns: 1000 },
+    );
+});
+
+it('levels pasted lyrics, whatever labels and repeats they have', () => {
+    const easy = estimateLevel('Yo quiero estar contigo\nTú eres mi amigo', lexicon('es'));
+    const hard = estimateLevel(
+        'El crepúsculo desvanece los vestigios efímeros de aquella añoranza indómita',
+        lexicon('es'),
+    );
+    expect([easy?.level, hard?.level[0]]).toEqual(['A1', 'C']);
+    expect(estimateLevel('[Coro]\r\nYo quiero estar contigo\r\nTú eres mi amigo\r\n'.repeat(3), lexicon('es'))).toEqual(
+        easy,
+    );
+});
+
+it('opens a whole pack and refuses a cut one', () => {
+    const pack = buildPack('id', 'en');
+    expect(decodePack(encodePack(pack))).toEqual(pack);
+    expect(() => decodePack(encodePack(pack).slice(0, -1))).toThrow('damaged');
+});
