@@ -6,9 +6,9 @@ import type { Song, SongPackage } from '@song/core/song/schema';
 import { join } from 'node:path';
 import PQueue from 'p-queue';
 
+import { defaultLexicon } from '../default-lexicon';
 import { notFound } from '../http/errors';
 import { loadSenses } from '../lexicon/content';
-import { loadLexicon } from '../lexicons';
 import { paths } from '../paths';
 import { packageOf, type Track } from '../singing/recording';
 import { createStudio, type Studio } from '../singing/studio';
@@ -67,12 +67,12 @@ export function createCatalogue({
         /** Waits for the render. */
         async package(id: string, native: Language): Promise<SongPackage> {
             const { slug, song, lines, sheet, key } = find(id);
-            const [lexicon] = await Promise.all([loadLexicon(song.lang, native), recordings.ensure(key, sheet)]);
+            const [ranks] = await Promise.all([defaultLexicon(song.lang), recordings.ensure(key, sheet)]);
             const table = (senses ??= loadSenses(contentDir));
             const parallel = songsOf(variantOf(native)).find((other) => other.slug === slug)?.lines;
             const lookedUp = lines.map((line, at) => ({
                 ...line,
-                words: resolveGlosses(line.words, table, lexicon),
+                words: resolveGlosses(line.words, table, { ...ranks, native }),
                 translation: parallel?.length === lines.length ? parallel[at].text : undefined,
             }));
             return packageOf(song, native, lookedUp, await recordings.timings(key));

@@ -8,7 +8,7 @@ import type { Db } from '../db/database';
 import { createdSongs, jobs } from '../db/schema';
 import { notFound } from '../http/errors';
 import type { Bytes } from '../http/mp3';
-import { loadLexicon } from '../lexicons';
+import { loadLexicon } from '../lexicon/load';
 import { packageOf, type Track } from '../singing/recording';
 import { loadBank } from '../writers/bank';
 import type { WrittenLine } from '../writers/writer';

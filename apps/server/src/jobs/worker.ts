@@ -7,7 +7,7 @@ import { mixOf } from '@song/core/writing/mix';
 import type { Db } from '../db/database';
 import type { Attempt } from '../db/queue';
 import { Refusal } from '../http/errors';
-import { loadLexicon } from '../lexicons';
+import { loadLexicon } from '../lexicon/load';
 import type { Services } from '../services';
 import { sheetFor } from '../singing/recording';
 import { SINGING_THREADS } from '../singing/studio';
@@ -15,7 +15,7 @@ import { lemmaIdsOf, type Lyrics, type Writer } from '../writers/writer';
 import { advance, settle, unsettledAttempts, type JobRow, type Outcome } from './jobs';
 import { briefOf } from './request';
 
-const FAILED = "The song couldn't be made.";
+const failure = (reason = "The song couldn't be made.") => ({ error: `${reason} Your credits are back.` });
 
 async function ownLyrics({ request: { lyrics = '', lang, native }, song }: JobRow, writer: Writer): Promise<Lyrics> {
     const lines = splitLyrics(lyrics);
@@ -63,10 +63,10 @@ export async function startWorkers(services: Services) {
             // A server that is stopping leaves the job for the next worker.
             stopping.throwIfAborted();
             if (error instanceof Refusal) {
-                return { error: error.message };
+                return failure(error.message);
             }
             onError(error);
-            return { error: FAILED };
+            return failure();
         });
         await settle(db, attempt, outcome);
     }
@@ -81,7 +81,7 @@ export async function startWorkers(services: Services) {
     for (let count = config.role === 'worker' ? 0 : 1; count < SINGING_THREADS; count++) {
         await queue.work('create-song', runAttempt);
     }
-    await queue.work('lost-song', (attempt) => settle(db, attempt, { error: FAILED }));
+    await queue.work('lost-song', (attempt) => settle(db, attempt, failure()));
     if (apple) {
         await queue.work('revoke-apple', ({ token }) => apple.revoke(token));
     }

@@ -2,34 +2,36 @@
 import { variantOf, type Language } from '@song/core/language';
 import { levelOfSentences } from '@song/core/lexicon/level';
 import { headwordsOf } from '@song/core/lexicon/senses';
-import type { Word } from '@song/core/lexicon/types';
+import type { Lexicon, Word } from '@song/core/lexicon/types';
 import { LEVELS, type Level } from '@song/core/song/schema';
 import { withoutStress } from '@song/core/text/fold';
 import { arrangeToMix, reachOf, SONG_LINES } from '@song/core/writing/selector';
 import { topicOf, TOPICS, type Topic } from '@song/core/writing/topics';
 
+import { defaultLexicon } from '../default-lexicon';
 import { seedOf } from '../hash';
 import { Refusal } from '../http/errors';
-import { loadLexicon } from '../lexicons';
 import { loadBank } from './bank';
 import { lemmaIdsOf, linesOf, mixOutOfReach, type Brief, type Writer } from './writer';
 
 type Learner = Pick<Brief, 'lang' | 'accent' | 'native'>;
 
-async function englishHeadwords(description: string, lang: Language): Promise<string[]> {
-    const words = (await loadLexicon(lang, lang === 'en' ? 'es' : 'en')).lookUpLine(description);
-    return words
-        .flatMap(({ surface, lemma, meaning }) => (lang === 'en' ? [surface, lemma] : headwordsOf(meaning ?? '')))
+function englishHeadwords(description: string, lexicon: Lexicon): string[] {
+    return lexicon
+        .lookUpLine(description)
+        .flatMap(({ surface, lemma, meaning }) =>
+            lexicon.lang === 'en' ? [surface, lemma] : headwordsOf(meaning ?? ''),
+        )
         .map((word) => word.toLowerCase());
 }
 
 /** A description may be in the learner's own language, in English, or in the one being learnt. */
-export async function findTopic(request: Learner & Pick<Brief, 'description' | 'topic'>): Promise<Topic | null> {
-    let { topic } = request;
-    for (const lang of new Set<Language>([request.native, 'en', request.lang])) {
-        topic ??= request.description ? topicOf(await englishHeadwords(request.description, lang)) : null;
+export async function findTopic({ lang, native, description, topic }: Learner & Pick<Brief, 'description' | 'topic'>) {
+    if (topic || !description) {
+        return topic;
     }
-    return topic;
+    const lexicons = await Promise.all([...new Set<Language>([native, 'en', lang])].map(defaultLexicon));
+    return lexicons.map((lexicon) => topicOf(englishHeadwords(description, lexicon))).find(Boolean) ?? null;
 }
 
 /** With no topic, every line counts as on it. */

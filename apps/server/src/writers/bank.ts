@@ -6,7 +6,7 @@ import { topicSchema, type Topic } from '@song/core/writing/topics';
 import { LRUCache } from 'lru-cache';
 
 import { readContent } from '../lexicon/content';
-import { loadLexicon } from '../lexicons';
+import { loadLexicon } from '../lexicon/load';
 
 export interface BankLine {
     topic: Topic;
@@ -17,7 +17,7 @@ export interface BankLine {
     words: Word[];
 }
 
-function readBank(variant: Variant): Pick<BankLine, 'topic' | 'text'>[] {
+export function readBank(variant: Variant): Pick<BankLine, 'topic' | 'text'>[] {
     let topic: Topic;
     return readRows(readContent(`bank/${variant}.txt`)).flatMap(({ text }) => {
         const header = /^\[(.*)\]$/.exec(text);

@@ -1,7 +1,7 @@
 // The writer behind WRITER_URL. A model proposes lines; those that pass the checks go to the selector.
 import { tidyText } from '@song/core/api/jobs';
 import { ACCENT_NAMES, LANGUAGE_NAMES, type Language } from '@song/core/language';
-import type { Lexicon } from '@song/core/lexicon/types';
+import type { Lexicon, Word } from '@song/core/lexicon/types';
 import { searchFold } from '@song/core/text/fold';
 import { lemmaText } from '@song/core/text/lemma-id';
 import { sectionLabel } from '@song/core/text/lyrics';
@@ -9,8 +9,9 @@ import { mixOf } from '@song/core/writing/mix';
 import { arrangeToMix, reachOf, SONG_LINES } from '@song/core/writing/selector';
 import { z } from 'zod';
 
+import { defaultLexicon } from '../default-lexicon';
 import { Refusal } from '../http/errors';
-import { loadLexicon } from '../lexicons';
+import { loadLexicon } from '../lexicon/load';
 import { bankCandidates, findTopic } from './bank-writer';
 import type { AskModel } from './model-client';
 import { lemmaIdsOf, linesOf, mixOutOfReach, type Brief, type Writer } from './writer';
@@ -20,8 +21,9 @@ const LINES_A_ROUND = 16;
 const LINES_A_TRANSLATION = 30;
 const KNOWN_WORDS_SHOWN = 400;
 const WORDS_A_LINE = { min: 2, max: 14 };
-/** A line with fewer of its words in the lexicon is taken to be in another language. */
+/** A line with fewer of its words in the lexicon is taken to be made up. */
 const LEAST_RECOGNISED = 0.75;
+const UNRANKED = 100_000;
 
 const draftSchema = z.object({
     title: z.string().max(60),
@@ -55,19 +57,23 @@ function commonestKnown(known: ReadonlySet<string>, lexicon: Lexicon): string[] 
     return [...known]
         .map(lemmaText)
         .flatMap((lemma) => lexicon.lookUpLemma(lemma) ?? [])
-        .sort((a, b) => (a.rank ?? Number.MAX_SAFE_INTEGER) - (b.rank ?? Number.MAX_SAFE_INTEGER))
+        .sort((a, b) => (a.rank ?? UNRANKED) - (b.rank ?? UNRANKED))
         .slice(0, KNOWN_WORDS_SHOWN)
         .map(({ lemma }) => lemma);
 }
 
-/** Null for a line that can't be sung or taught. A translation that only repeats the line is dropped. */
-function checkLine(proposed: z.infer<typeof draftSchema>['lines'][number], lexicon: Lexicon) {
+/** How rare a line's words are in one language. Lexicons hold loanwords too, so being listed proves little. */
+const rarityOf = (words: Word[]) => words.reduce((sum, { rank }) => sum + Math.log(rank ?? UNRANKED), 0) / words.length;
+
+/** Null for a line that can't be sung or taught, or that reads better in one of the `others`. A translation that only repeats the line is dropped. */
+function checkLine(proposed: z.infer<typeof draftSchema>['lines'][number], lexicon: Lexicon, others: Lexicon[]) {
     const text = oneLine(proposed.text);
     const translation = oneLine(proposed.translation);
     const words = lexicon.lookUpLine(text);
     const recognised = words.filter(({ rank }) => rank !== null).length / words.length;
     const singable = words.length >= WORDS_A_LINE.min && words.length <= WORDS_A_LINE.max && !/[\d<>[\]{}]/.test(text);
-    if (!singable || recognised < LEAST_RECOGNISED || sectionLabel(text)) {
+    const foreign = others.some((other) => rarityOf(other.lookUpLine(text)) < rarityOf(words));
+    if (!singable || foreign || recognised < LEAST_RECOGNISED || sectionLabel(text)) {
         return null;
     }
     return {
@@ -88,6 +94,9 @@ export function createModelWriter(ask: AskModel, onError: (error: unknown) => vo
     async function write(brief: Brief) {
         const { known, newRatio } = brief;
         const lexicon = await loadLexicon(brief.lang, brief.native);
+        // A model that slips writes English, or swaps a line with its translation.
+        const slips = [brief.native, 'en' as const].filter((lang) => lang !== brief.lang);
+        const others = await Promise.all(slips.map(defaultLexicon));
         const data = { subject: brief.description, knownWords: commonestKnown(known, lexicon) };
         const proposed = new Map<string, NonNullable<ReturnType<typeof checkLine>>>();
         let title = '';
@@ -107,7 +116,7 @@ export function createModelWriter(ask: AskModel, onError: (error: unknown) => vo
                 temperature: 0.8,
             });
             title ||= oneLine(draft?.title ?? '');
-            for (const line of draft?.lines.flatMap((each) => checkLine(each, lexicon) ?? []) ?? []) {
+            for (const line of draft?.lines.flatMap((each) => checkLine(each, lexicon, others) ?? []) ?? []) {
                 proposed.set(line.words.map(({ surface }) => searchFold(surface)).join(' '), line);
             }
             arrangement = arrangeToMix([...proposed.values()], known, newRatio);
