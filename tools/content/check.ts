@@ -89,6 +89,12 @@ function checkBank(text: string, english: string, lang: Language): Problem[] {
     return problems;
 }
 
+/** A language may have no meanings file: the dictionaries then supply what the core lacks. */
+function checkMeanings(text: string, lang: Language, senses: SenseTable): Problem[] {
+    const { entries, problems } = parseMeanings(text, lang);
+    return [...problems, ...unknownSenses(entries, senses, (meaning) => MEANT_AS_ID.test(meaning))];
+}
+
 function checkSenses(folder: string): string[] {
     const places = new Map<string, string>();
     return senseFiles(folder).flatMap((file) => {
@@ -136,10 +142,7 @@ export function checkContent(languages: readonly Language[], folder = CONTENT_FO
                 const { entries, problems } = parseCore(text, lang);
                 return [...problems, ...unknownSenses(entries, senses, () => true)];
             }),
-            ...check(meaningsFile(lang), (text) => {
-                const { entries, problems } = parseMeanings(text, lang);
-                return [...problems, ...unknownSenses(entries, senses, (meaning) => MEANT_AS_ID.test(meaning))];
-            }),
+            ...report(meaningsFile(lang), checkMeanings(read(meaningsFile(lang)), lang, senses)),
         ]),
         ...slugs.flatMap((slug) => check(`songs/${slug}/song.txt`, checkSongInfo)),
         ...checkSenses(folder),

@@ -36,7 +36,7 @@ async function launch() {
 const meaningIn = (lexicon: Lexicon | null) => lexicon?.lookUpLemma('sol')?.meaning;
 
 beforeEach(async () => {
-    await (await launch()).removeAllPacks();
+    await (await import('@/services/files')).files.remove('lexicon');
     Object.assign(server, { online: true, cut: false, downloads: 0 });
     publish('v1', 'sun');
 });
