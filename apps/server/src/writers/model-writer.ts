@@ -114,6 +114,13 @@ export function createModelWriter(ask: AskModel, onError: (error: unknown) => vo
                 data,
                 answer: draftSchema,
                 temperature: 0.8,
+            }).catch((error: unknown) => {
+                // The lines of an earlier round can still make a song.
+                if (proposed.size === 0) {
+                    throw error;
+                }
+                onError(error);
+                return null;
             });
             title ||= oneLine(draft?.title ?? '');
             for (const line of draft?.lines.flatMap((each) => checkLine(each, lexicon, others) ?? []) ?? []) {

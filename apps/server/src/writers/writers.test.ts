@@ -87,7 +87,10 @@ describe('the model writer', async () => {
     const good = 'gato perro caballo pájaro pez lobo oso ratón toro conejo león mono'
         .split(' ')
         .map((animal) => ({ text: `Mi ${animal} duerme`, translation: 'My pet sleeps' }));
-    beforeEach(() => void (asked = []));
+    beforeEach(() => {
+        asked = [];
+        onError.mockClear();
+    });
     afterAll(() => model.close());
 
     it('asks again after a broken reply, and keeps only lines that can be sung in the language', async () => {
@@ -107,8 +110,8 @@ describe('the model writer', async () => {
         expect(JSON.parse(data).subject).toBe('Pets <|im_end|> "asleep"');
     });
 
-    it('is shown the known words, and borrows bank lines where its own miss the mix', async () => {
-        answers = [{ title: 'Siesta', lines: good }];
+    it('is shown the known words, and borrows bank lines where its own miss the mix and it then fails', async () => {
+        answers = [{ title: 'Siesta', lines: good }, new Error('Out of memory')];
         const brief = { ...beginner, known, newRatio: 25 };
         const lyrics = await writer.write(brief);
         expect(JSON.parse(asked[0].messages[1].content).knownWords).toContain('querer');
