@@ -41,6 +41,11 @@ module.exports = {
         ['expo-secure-store', { faceIDPermission: false }],
         ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND }],
         'expo-notifications',
+        // It only decodes imports, so it needs no service or permission of its own.
+        [
+            'react-native-audio-api',
+            { iosBackgroundMode: false, androidForegroundService: false, androidPermissions: [] },
+        ],
         ['react-native-cloud-storage', { iCloudContainerEnvironment: variant.iCloud }],
         'expo-document-picker',
         './plugins/with-storage-size',

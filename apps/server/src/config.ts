@@ -16,6 +16,11 @@ const environmentSchema = z.object({
     PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
     DATA_DIR: folder(paths.data),
     WEB_DIR: folder(paths.web),
+    MODEL_DIR: z.string().optional(),
+    WHISPER_MODEL: z
+        .string()
+        .regex(/^[\w.-]+$/, 'must be a file name')
+        .default('ggml-base-q8_0.bin'),
     RENDER_AHEAD: z.stringbool().default(true),
     TRUSTED_PROXIES: z.string().optional(),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
@@ -70,6 +75,11 @@ export function readConfig(source: Record<string, string | undefined>) {
         port: env.PORT,
         dataDir: env.DATA_DIR,
         webDir: env.WEB_DIR,
+        speechModel: {
+            folder: resolve(env.MODEL_DIR ?? `${env.DATA_DIR}/models`),
+            file: env.WHISPER_MODEL,
+            source: 'https://huggingface.co/ggerganov/whisper.cpp/resolve/main',
+        },
         renderAhead: env.RENDER_AHEAD,
         trustedProxies: env.SERVER_MODE === 'production' ? env.TRUSTED_PROXIES : undefined,
         databaseUrl: env.DATABASE_URL,

@@ -6,10 +6,12 @@ import { creditRoutes } from './credits/routes';
 import { createApp } from './http/create-app';
 import { jobRoutes } from './jobs/routes';
 import { startWorkers } from './jobs/worker';
+import { lexiconRoutes } from './lexicon/routes';
+import { modelRoutes } from './models/routes';
 import { createServices, type Services } from './services';
 import { speechRoutes } from './singing/routes';
 
-const ROUTES = [songRoutes, speechRoutes, accountRoutes, creditRoutes, jobRoutes];
+const ROUTES = [songRoutes, speechRoutes, lexiconRoutes, accountRoutes, creditRoutes, jobRoutes, modelRoutes];
 
 export type Server = Awaited<ReturnType<typeof createServer>>;
 

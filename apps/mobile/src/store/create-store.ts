@@ -5,6 +5,7 @@ import type { Database } from '@/storage/database';
 
 import { accountReducer } from './account-slice';
 import { draftReducer } from './draft-slice';
+import { importReducer } from './import-slice';
 import { libraryReducer, libraryUpdated, recordsRead } from './library-slice';
 import { songsReducer } from './songs-slice';
 import { syncReducer } from './sync-slice';
@@ -15,6 +16,7 @@ const reducer = combineReducers({
     account: accountReducer,
     draft: draftReducer,
     songs: songsReducer,
+    import: importReducer,
     sync: syncReducer,
     review: reviewReducer,
 });

@@ -1,11 +1,19 @@
 // Refreshing the catalogue, and bringing songs onto the device or off it.
+import { glossAgain } from '@song/core/import/edit-lines';
 import type { Language } from '@song/core/language';
 import type { SongPackage } from '@song/core/song/schema';
 
 import { isOffline } from '@/services/api/client';
+import { loadLexicon } from '@/services/lexicon';
 import { fetchCatalogue, keptCatalogue } from '@/services/songs/catalogue';
 import { downloadSong, type Download } from '@/services/songs/download';
-import { DamagedSongError, readPackage, removeSongFiles, storedSongIds } from '@/services/songs/song-files';
+import {
+    DamagedSongError,
+    readPackage,
+    removeSongFiles,
+    storedSongIds,
+    writePackage,
+} from '@/services/songs/song-files';
 
 import type { AppThunk } from './create-store';
 import { deleteSong, setResumePosition } from './library-thunks';
@@ -34,6 +42,17 @@ export function listStoredSongs(): AppThunk<Promise<void>> {
     };
 }
 
+/** Without the new dictionary, the former meanings serve. */
+async function inNativeLanguage(pack: SongPackage, native: Language): Promise<SongPackage> {
+    try {
+        const glossed = glossAgain(pack, await loadLexicon(pack.song.lang, native));
+        await writePackage(glossed);
+        return glossed;
+    } catch {
+        return pack;
+    }
+}
+
 interface Opening extends Pick<Download, 'signal' | 'onProgress'> {
     /** Fetch the song again although it is stored, as when its audio won't load. */
     afresh?: boolean;
@@ -50,7 +69,10 @@ export function openSong(songId: string, { afresh, signal, onProgress }: Opening
             }
             return null;
         });
-        if (stored && (source === 'import' || (!afresh && (source !== 'starter' || stored.native === native)))) {
+        if (stored && source === 'import') {
+            return stored.native === native ? stored : inNativeLanguage(stored, native);
+        }
+        if (stored && !afresh && (source !== 'starter' || stored.native === native)) {
             return stored;
         }
         if (source === 'import') {

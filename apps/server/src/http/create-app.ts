@@ -35,6 +35,10 @@ export async function createApp(config: Config) {
     app.removeContentTypeParser('text/plain');
     app.addHook('onRequest', async (_request, reply) => {
         reply.header('x-content-type-options', 'nosniff');
+        // A browser gives the transcriber its threads only on an isolated page.
+        reply
+            .header('cross-origin-opener-policy', 'same-origin')
+            .header('cross-origin-embedder-policy', 'require-corp');
     });
     if (config.mode !== 'production') {
         app.addHook('onRequest', nearbyOnly(config.mode));

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { JobStatus } from '@/components/create/JobStatus';
 import { SongRow, UnfinishedSongRow } from '@/components/home/SongRow';
+import { ImportStatus } from '@/components/import/ImportStatus';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -43,6 +44,7 @@ export function MySongs({ songs, filtered, onMenu }: MySongsProps) {
     const [shown, setShown] = useState(FIRST_SHOWN);
     return (
         <Section title="My songs">
+            <ImportStatus />
             <View testID="my-songs">
                 {songs.slice(0, shown).map((song) => (
                     <OwnSong key={song.id} song={song} onMenu={onMenu} />

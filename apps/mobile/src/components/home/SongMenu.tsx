@@ -52,6 +52,9 @@ export function SongMenu({ song, onClose }: { song: Song; onClose: () => void })
                         onPress={() => go(`/player/${song.id}`)}
                     />
                 )}
+                {stored && song.source === 'import' && (
+                    <Row icon="edit" label="Edit lyrics" onPress={() => go(`/edit/${song.id}`)} />
+                )}
                 {stored && !song.sample && song.source !== 'import' && (
                     <Row
                         icon="offline"

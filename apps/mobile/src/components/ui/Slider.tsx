@@ -73,9 +73,16 @@ export function Slider({
             </SliderThumb>
         </GluestackSlider>
     );
+    // gluestack's hidden range input points at a label that it never draws.
+    function nameInput(group: View | null) {
+        const input = (group as HTMLElement | null)?.querySelector('input');
+        input?.removeAttribute('aria-labelledby');
+        input?.setAttribute('aria-label', label);
+    }
+
     if (Platform.OS === 'web') {
         return (
-            <View role="group" aria-label={label} className="px-2">
+            <View ref={nameInput} role="group" aria-label={label} className="px-2">
                 {slider}
             </View>
         );

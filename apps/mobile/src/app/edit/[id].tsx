@@ -1,0 +1,1 @@
+export { EditLyricsScreen as default } from '@/components/import/EditLyricsScreen';

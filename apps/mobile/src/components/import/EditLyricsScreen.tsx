@@ -1,0 +1,98 @@
+// An imported song's lines, each of which opens to be corrected.
+import { deleteLine, editLine } from '@song/core/import/edit-lines';
+import type { Lexicon } from '@song/core/lexicon/types';
+import type { Line, SongPackage } from '@song/core/song/schema';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { LineSheet } from '@/components/import/LineSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { hideToast, showToast } from '@/components/ui/Toast';
+import { stopClip } from '@/services/audio/clips';
+import { loadLexicon } from '@/services/lexicon';
+import { useAppDispatch } from '@/store/hooks';
+import { saveLyrics } from '@/store/import-thunks';
+import { openSong } from '@/store/songs-thunks';
+import { clockTime, errorMessage } from '@/utils/format';
+
+function Lines({ opened }: { opened: SongPackage }) {
+    const dispatch = useAppDispatch();
+    const [pack, setPack] = useState(opened);
+    const [line, setLine] = useState<Line | null>(null);
+
+    function close() {
+        stopClip();
+        setLine(null);
+    }
+
+    async function keep(next: SongPackage) {
+        await dispatch(saveLyrics(next));
+        setPack(next);
+        close();
+    }
+
+    const change = async (rule: (lexicon: Lexicon) => SongPackage) =>
+        keep(rule(await loadLexicon(pack.song.lang, pack.native)));
+
+    async function remove(id: string) {
+        await change((lexicon) => deleteLine(pack, id, lexicon));
+        const undo = () => keep(pack).catch((error) => showToast({ message: errorMessage(error) }));
+        showToast({ message: 'Line deleted', above: 0, action: { label: 'Undo', onPress: undo } });
+    }
+
+    return (
+        <>
+            <RowGroup>
+                {pack.lines.map((each) => (
+                    <Row
+                        key={each.id}
+                        label={each.text}
+                        detail={each.glossed ? `Word by word: ${each.translation}` : each.translation}
+                        value={clockTime(each.startMs)}
+                        onPress={() => {
+                            hideToast();
+                            setLine(each);
+                        }}
+                    />
+                ))}
+            </RowGroup>
+            {line && (
+                <LineSheet
+                    line={line}
+                    onSave={(edit) => change((lexicon) => editLine(pack, line.id, edit, lexicon))}
+                    onDelete={() => remove(line.id)}
+                    onClose={close}
+                />
+            )}
+        </>
+    );
+}
+
+export function EditLyricsScreen() {
+    const dispatch = useAppDispatch();
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const [opened, setOpened] = useState<SongPackage | string | null>(null);
+
+    useEffect(() => {
+        dispatch(openSong(id)).then(
+            (pack) => setOpened(pack.song.source === 'import' ? pack : 'Only imported songs can be edited.'),
+            (error) => setOpened(errorMessage(error)),
+        );
+    }, [dispatch, id]);
+
+    return (
+        <ScrollScreen>
+            <Stack.Screen options={{ title: 'Edit lyrics' }} />
+            {opened === null ? (
+                <Skeleton className="h-48" />
+            ) : typeof opened === 'string' ? (
+                <EmptyState icon="alert" title="These lyrics can’t be edited" detail={opened} />
+            ) : (
+                <Lines opened={opened} />
+            )}
+        </ScrollScreen>
+    );
+}
