@@ -17,7 +17,7 @@ const environmentSchema = z.object({
     DATA_DIR: folder(paths.data),
     WEB_DIR: folder(paths.web),
     MODEL_DIR: z.string().optional(),
-    WHISPER_MODEL: z
+    SPEECH_MODEL: z
         .string()
         .regex(/^[\w.-]+$/, 'must be a file name')
         .default('ggml-base-q8_0.bin'),
@@ -77,7 +77,7 @@ export function readConfig(source: Record<string, string | undefined>) {
         webDir: env.WEB_DIR,
         speechModel: {
             folder: resolve(env.MODEL_DIR ?? `${env.DATA_DIR}/models`),
-            file: env.WHISPER_MODEL,
+            file: env.SPEECH_MODEL,
             source: 'https://huggingface.co/ggerganov/whisper.cpp/resolve/main',
         },
         renderAhead: env.RENDER_AHEAD,
