@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { files } from '@/services/files';
+import { removeAllPacks } from '@/services/lexicon';
 import { removeAllSongFiles } from '@/services/songs/song-files';
 import { syncStore } from '@/services/sync';
 import type { Device } from '@/services/sync/sync-run';
@@ -29,7 +30,7 @@ function inTurn(work: (device: Device) => Promise<void>): AppThunk<Promise<void>
                 }
             },
             async erase() {
-                await Promise.all([removeAllSongFiles(), files.remove('speech')]);
+                await Promise.all([removeAllSongFiles(), removeAllPacks(), files.remove('speech')]);
                 if (!(await dispatch(eraseLibrary()))) {
                     throw new Error('Your data could not be removed from this device. Try again.');
                 }

@@ -1,4 +1,5 @@
 // Sync status, backup and export.
+import { DictionaryRow } from '@/components/settings/DictionaryRow';
 import { useRestore } from '@/components/settings/use-restore';
 import { Notice } from '@/components/ui/Notice';
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -40,6 +41,7 @@ export function DataRows() {
             {banner && <Notice icon="offline" message={banner} />}
             <RowGroup>
                 <Row label="iCloud sync" value={value} />
+                <DictionaryRow />
                 <Row
                     label="Export a backup"
                     detail="Your profile, words, cards, review history and list of songs. It holds no audio and no song’s full lyrics."

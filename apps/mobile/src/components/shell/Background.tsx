@@ -1,5 +1,6 @@
 // Work that goes on behind whichever screen is showing. Each job is one hook.
 import { useAccountUpkeep } from '@/hooks/use-account-upkeep';
+import { useDictionaryDownload } from '@/hooks/use-dictionary-download';
 import { useReminder } from '@/hooks/use-reminder';
 import { useSoundReady } from '@/hooks/use-sound-ready';
 import { useSync } from '@/hooks/use-sync';
@@ -16,6 +17,7 @@ export function DeviceBackground() {
 export function Background() {
     useToday();
     useSoundReady();
+    useDictionaryDownload();
     useAccountUpkeep();
     useVocabularyPreload();
     return null;

@@ -88,6 +88,10 @@ function start(pair: string): Loading {
     return loading;
 }
 
+export async function isPackStored(lang: Language, native: Language): Promise<boolean> {
+    return (await files.list(ROOT)).includes(pathOf(`${lang}/${native}`));
+}
+
 /** The lexicon, if it is already in memory. */
 export function loadedLexicon(lang: Language, native: Language): Lexicon | null {
     return current?.pair === `${lang}/${native}` ? current.lexicon : null;
