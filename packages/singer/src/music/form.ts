@@ -13,17 +13,17 @@ export interface Phrase {
 }
 
 const STANZA_PHRASES = 4;
-const USUAL_SECONDS = 148;
+const USUAL_SECONDS = 149;
 export const LONGEST_SECONDS = 600;
 export const TOO_LONG = `These lyrics would take more than ${LONGEST_SECONDS / 60} minutes to sing. Try fewer lines.`;
 /** The intro, the ending and its last chord. */
-const FRAME_BARS = 6;
+const FRAME_BARS = 5;
 
-/** Tried in order. `room` is a phrase's least sung length against its spoken one. */
+/** Tried in order. `room` is a phrase's least sung length against its chanted one, which is slow. */
 const PACES = [
-    ...[1.15, 1.05, 0.95, 0.85].map((room) => ({ room, fewestBars: 2, within: USUAL_SECONDS })),
-    { room: 1.05, fewestBars: 2, within: LONGEST_SECONDS },
-    { room: 0.95, fewestBars: 1, within: LONGEST_SECONDS },
+    ...[0.95, 0.9, 0.85, 0.8, 0.75, 0.7, 0.65, 0.6].map((room) => ({ room, fewestBars: 2, within: USUAL_SECONDS })),
+    { room: 0.85, fewestBars: 2, within: LONGEST_SECONDS },
+    { room: 0.75, fewestBars: 1, within: LONGEST_SECONDS },
 ];
 
 function barsFor({ syllables }: Phrase, pace: (typeof PACES)[number], style: Style): number {

@@ -15,8 +15,8 @@ export interface Syllable {
 export const BREATH_SECONDS = 0.4;
 /** The least that a phrase's last syllable is held. */
 export const LAST_NOTE_SECONDS = 0.4;
-const LONGEST_LAST_NOTE_SECONDS = 0.8;
-const MOST_STRETCH = 1.45;
+const LONGEST_LAST_NOTE_SECONDS = 0.65;
+const MOST_STRETCH = 1.1;
 const LONGEST_NOTE_SLOTS = 6;
 /** By sixteenth within the beat. */
 const STRESSED_COST = [0, 2, 0.6, 2];

@@ -8,7 +8,8 @@ import { overrideFor } from './overrides';
 import type { SpeechSource, SpokenWord } from './source';
 import { moveStress, stressedSyllable, withoutStress } from './stress';
 
-const CHANTING: Manner = { wordsPerMinute: 135, pitch: 70, range: 0 };
+/** Slow, because eSpeak then gives consonants and the glides around them their full shape. */
+const CHANTING: Manner = { wordsPerMinute: 95, pitch: 70, range: 0 };
 const SAYING: Manner = { wordsPerMinute: 140, pitch: 50, range: 50 };
 /** What pitch 70 with range 0 gives. */
 const CHANT_HZ = 112;

@@ -13,7 +13,7 @@ const MOST_HARMONICS = 96;
 const TOP_HZ = 8000;
 /** In a voiced consonant, harmonics give the sound below this and the speech gives the hiss above. */
 const HISS_FROM_HZ = 2000;
-const CONSONANT_GAIN = 1.1;
+const CONSONANT_GAIN = 1.6;
 const BREATH_GAIN = 0.03;
 const LOUDEST = 1.3 * VOWEL_LEVEL;
 const FADE_SECONDS = 0.02;

@@ -19,6 +19,8 @@ export const VOWEL_LEVEL = 0.1;
 const UNSTRESSED_LEVEL = 0.85;
 const LONGEST_LEAD_IN_SECONDS = 0.3;
 const MOST_CONSONANT_STRETCH = 1.15;
+const MOST_CONSONANT_SHARE = 0.6;
+const CONSONANT_GIVE = 0.4;
 const MOST_GLIDE_STRETCH = 1.3;
 /** The share of a vowel, around its hold point, that is drawn out to fill the note. */
 const SUSTAINED_SHARE = 0.4;
@@ -35,8 +37,11 @@ export function planWarp({ phones }: Chant, vowels: readonly Vowel[], notes: rea
         const note = notes[i];
         const next = vowels[i + 1]?.start ?? to;
         const stretch = (note.end - note.start) / (next - vowel.start);
-        const end = note.end - (next - vowel.end) * Math.min(stretch, MOST_CONSONANT_STRETCH);
-        const glideStretch = Math.min(stretch, MOST_GLIDE_STRETCH);
+        const consonants = next - vowel.end;
+        // In a short note the vowel gives way sooner than the consonants do.
+        const kept = Math.min(stretch ** CONSONANT_GIVE, (MOST_CONSONANT_SHARE * (note.end - note.start)) / consonants);
+        const end = note.end - consonants * Math.min(MOST_CONSONANT_STRETCH, Math.max(stretch, kept));
+        const glideStretch = Math.min((end - note.start) / (vowel.end - vowel.start), MOST_GLIDE_STRETCH);
         const glideIn = (1 - SUSTAINED_SHARE) * (vowel.hold - vowel.start);
         const glideOut = (1 - SUSTAINED_SHARE) * (vowel.end - vowel.hold);
         song.push(note.start, note.start + glideIn * glideStretch, end - glideOut * glideStretch, end);
