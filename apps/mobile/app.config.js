@@ -28,6 +28,13 @@ module.exports = {
     },
     android: {
         package: appId,
+        // Libraries and the template declare these, and the app uses none of them.
+        blockedPermissions: [
+            'RECORD_AUDIO',
+            'READ_EXTERNAL_STORAGE',
+            'WRITE_EXTERNAL_STORAGE',
+            'SYSTEM_ALERT_WINDOW',
+        ].map((name) => `android.permission.${name}`),
         adaptiveIcon: {
             foregroundImage: './assets/mark.png',
             monochromeImage: './assets/mark.png',

@@ -17,7 +17,7 @@ export interface Pronounceable {
     ttsUri?: string | null;
 }
 
-const SERVER_WAIT_MS = 4000;
+const SERVER_WAIT_MS = 6000;
 let voices: Speech.Voice[] = [];
 
 /** Asks for the device's voices ahead of the first tap. A browser that has none never answers. */
