@@ -18,7 +18,12 @@ export default function RootLayout() {
         <Provider store={store}>
             <AppShell>
                 <Stack
-                    screenOptions={{ title: '', header: ({ options }) => <ScreenHeader back title={options.title} /> }}
+                    screenOptions={{
+                        title: '',
+                        // A swipe from anywhere would take the sliders' drags.
+                        fullScreenGestureEnabled: false,
+                        header: ({ options }) => <ScreenHeader back title={options.title} />,
+                    }}
                 >
                     <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
                     <Stack.Screen name="player/[id]" options={{ headerShown: false }} />

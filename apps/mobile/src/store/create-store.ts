@@ -8,7 +8,7 @@ import { draftReducer } from './draft-slice';
 import { importReducer } from './import-slice';
 import { libraryReducer, libraryUpdated, recordsRead } from './library-slice';
 import { songsReducer } from './songs-slice';
-import { syncReducer } from './sync-slice';
+import { dataErased, syncReducer } from './sync-slice';
 import { reviewReducer } from './review-slice';
 
 const reducer = combineReducers({
@@ -21,9 +21,13 @@ const reducer = combineReducers({
     review: reviewReducer,
 });
 
+/** Deleting the account also drops what was only in memory, such as lyrics typed into Create. */
+const rootReducer: typeof reducer = (state, action) =>
+    reducer(state && dataErased.match(action) ? { library: state.library, account: state.account } : state, action);
+
 export function createAppStore(database: Database) {
     const store = configureStore({
-        reducer,
+        reducer: rootReducer,
         middleware: (defaults) =>
             defaults({
                 thunk: { extraArgument: { database } },

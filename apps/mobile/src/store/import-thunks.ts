@@ -1,6 +1,7 @@
 // Importing a song, and correcting its lyrics.
 import { ImportError, packageHeardLines, type HeardLine } from '@song/core/import/heard-lines';
 import type { Language } from '@song/core/language';
+import { stampAfter } from '@song/core/records/change';
 import type { SongPackage } from '@song/core/song/schema';
 import { randomUUID } from 'expo-crypto';
 import type { DocumentPickerAsset } from 'expo-document-picker';
@@ -11,13 +12,13 @@ import { loadLexicon } from '@/services/lexicon';
 import { removeSongFiles, storeSong, writePackage } from '@/services/songs/song-files';
 import { transcriber } from '@/services/transcriber';
 import { describeModel, downloadModel, storedModelUri } from '@/services/transcriber/model';
-import { unlessCancelled } from '@/services/transcriber/transcriber';
+import { unlessCancelled } from '@/utils/cancel';
 import { errorMessage } from '@/utils/format';
 
 import type { AppThunk } from './create-store';
 import { importAdvanced, importEnded } from './import-slice';
 import { saveSong, updateSong } from './library-thunks';
-import { selectProfile } from './selectors';
+import { selectProfile, selectSong } from './selectors';
 import { listStoredSongs } from './songs-thunks';
 
 /** Names a step, and returns the way to report its progress. */
@@ -111,9 +112,13 @@ export function importSong(audio: InspectedAudio, lrc: DocumentPickerAsset | nul
 }
 
 export function saveLyrics(pack: SongPackage): AppThunk<Promise<void>> {
-    return async (dispatch) => {
+    return async (dispatch, getState) => {
         const { id, level, lemmaIds } = pack.song;
+        const packageUpdatedAt = stampAfter(
+            { updatedAt: selectSong(getState(), id)?.packageUpdatedAt ?? 0 },
+            Date.now(),
+        );
         await writePackage(pack);
-        await dispatch(updateSong(id, { level, lemmaIds, packageUpdatedAt: Date.now() }));
+        await dispatch(updateSong(id, { level, lemmaIds, packageUpdatedAt }));
     };
 }

@@ -4,15 +4,8 @@ import { expect, it } from 'vitest';
 import { MemoryStore } from '@/storage/testing/memory-store';
 
 import { currentMoment } from './clock';
-import {
-    deleteSong,
-    mergeIntoLibrary,
-    repairLibrary,
-    saveProfile,
-    setPreferences,
-    undo,
-    updateSong,
-} from './library-thunks';
+import { deleteSong, mergeIntoLibrary, repairLibrary, saveProfile, undo, updateSong } from './library-thunks';
+import { setPreferences } from './preference-thunks';
 import * as select from './selectors';
 import { openStore } from './testing/open-store';
 import { rateWords } from './vocabulary-thunks';

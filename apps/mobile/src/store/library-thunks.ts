@@ -1,4 +1,4 @@
-// Loading the records, and saving the profile, songs and preferences.
+// Loading the records, and saving the profile and songs.
 import { mergeRecords } from '@song/core/merge/merge';
 import type { Change } from '@song/core/records/change';
 import {
@@ -10,7 +10,7 @@ import {
     type SongInput,
     type SongPatch,
 } from '@song/core/records/edits';
-import type { Preferences } from '@song/core/records/preferences';
+
 import { applyUndo, type Undo } from '@song/core/records/undo';
 
 import { describeLoadFailure } from '@/storage/errors';
@@ -98,38 +98,3 @@ export const undo = (step: Undo): Save =>
 /** Takes in records from another device or a backup, in one step of any size. */
 export const mergeIntoLibrary = (incoming: Change): Save =>
     commit((library) => mergeRecords(library, incoming), { touching: incoming });
-
-function storePreferences(edit: (stored: Preferences) => Partial<Preferences>): AppThunk<Promise<boolean>> {
-    return async (dispatch, _getState, { database }) => {
-        try {
-            await database.transact([], ({ preferences }) => ({
-                preferences: [{ ...preferences, ...edit(preferences) }],
-            }));
-            return true;
-        } catch (error) {
-            dispatch(reportSaveFailure(error));
-            return false;
-        }
-    };
-}
-
-/** Shows at once, and goes back if it can't be stored. */
-export function setPreferences(patch: Partial<Preferences>): AppThunk<Promise<boolean>> {
-    return async (dispatch, getState) => {
-        const pendingPreferences = { ...getState().library.pendingPreferences, ...patch };
-        dispatch(libraryUpdated({ pendingPreferences }));
-        const stored = await dispatch(storePreferences(() => patch));
-        if (getState().library.pendingPreferences === pendingPreferences) {
-            dispatch(libraryUpdated({ pendingPreferences: null }));
-        }
-        return stored;
-    };
-}
-
-/** Zero forgets the song's place. */
-export function setResumePosition(songId: string, positionMs: number): AppThunk<Promise<boolean>> {
-    return storePreferences(({ resumeMs }) => {
-        const { [songId]: _previous, ...others } = resumeMs;
-        return { resumeMs: positionMs > 0 ? { ...others, [songId]: Math.round(positionMs) } : others };
-    });
-}

@@ -3,7 +3,6 @@ import { glossAgain } from '@song/core/import/edit-lines';
 import type { Language } from '@song/core/language';
 import type { SongPackage } from '@song/core/song/schema';
 
-import { isOffline } from '@/services/api/client';
 import { loadLexicon } from '@/services/lexicon';
 import { fetchCatalogue, keptCatalogue } from '@/services/songs/catalogue';
 import { downloadSong, type Download } from '@/services/songs/download';
@@ -15,8 +14,10 @@ import {
     writePackage,
 } from '@/services/songs/song-files';
 
+import { selectAccount } from './account-slice';
 import type { AppThunk } from './create-store';
-import { deleteSong, setResumePosition } from './library-thunks';
+import { deleteSong } from './library-thunks';
+import { setResumePosition } from './preference-thunks';
 import { selectProfile, selectSong } from './selectors';
 import { catalogueLoaded, catalogueStale, storedSongsListed } from './songs-slice';
 
@@ -72,7 +73,8 @@ export function openSong(songId: string, { afresh, signal, onProgress }: Opening
         if (stored && source === 'import') {
             return stored.native === native ? stored : inNativeLanguage(stored, native);
         }
-        if (stored && !afresh && (source !== 'starter' || stored.native === native)) {
+        const signedOut = source !== 'starter' && !selectAccount(getState());
+        if (stored && !afresh && (stored.native === native || signedOut)) {
             return stored;
         }
         if (source === 'import') {
@@ -80,10 +82,17 @@ export function openSong(songId: string, { afresh, signal, onProgress }: Opening
         }
         try {
             onProgress?.(0);
-            return await downloadSong({ songId, native, signedIn: source !== 'starter', signal, onProgress });
+            return await downloadSong({
+                songId,
+                native,
+                signedIn: source !== 'starter',
+                stored: afresh ? null : stored,
+                signal,
+                onProgress,
+            });
         } catch (error) {
             // Translations in the former native language are better than no song.
-            if (stored && !afresh && isOffline(error)) {
+            if (stored && !afresh) {
                 return stored;
             }
             throw error;

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SyncResult } from '@/services/sync/synchronise';
 
@@ -11,6 +11,8 @@ const slice = createSlice({
     initialState: { status: 'starting' as SyncStatus },
     reducers: { syncEnded: (_state, { payload }: PayloadAction<SyncStatus>) => ({ status: payload }) },
 });
+
+export const dataErased = createAction('sync/dataErased');
 
 export const syncReducer = slice.reducer;
 export const { syncEnded } = slice.actions;

@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { files } from '@/services/files';
+import { removeCopies } from '@/services/files/copies';
 import { removeAllPacks } from '@/services/lexicon';
 import { removeAllSongFiles } from '@/services/songs/song-files';
 import { syncStore } from '@/services/sync';
@@ -12,7 +13,7 @@ import { deleteServerAccount } from './account-thunks';
 import type { AppThunk } from './create-store';
 import { eraseLibrary, mergeIntoLibrary } from './library-thunks';
 import { listStoredSongs } from './songs-thunks';
-import { syncEnded } from './sync-slice';
+import { dataErased, syncEnded } from './sync-slice';
 
 let turn: Promise<unknown> = Promise.resolve();
 
@@ -34,6 +35,8 @@ function inTurn(work: (device: Device) => Promise<void>): AppThunk<Promise<void>
                 if (!(await dispatch(eraseLibrary()))) {
                     throw new Error('Your data could not be removed from this device. Try again.');
                 }
+                removeCopies();
+                dispatch(dataErased());
             },
         };
         const result = turn.then(() => work(device));

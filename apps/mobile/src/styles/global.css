@@ -53,3 +53,11 @@
     --text-figure: 1.5rem;
     --text-display: 2rem;
 }
+
+/* NativeWind reads its rem from this rule; without it a phone's is 14. A browser keeps the reader's own. */
+:root {
+    font-size: 16px;
+}
+html:root {
+    font-size: 100%;
+}

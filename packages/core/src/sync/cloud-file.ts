@@ -1,6 +1,6 @@
 // The names of synced files. A file is written once and never edited, so iCloud has no conflicts to settle.
 
-/** `era` counts the account's deletions. Files of an earlier era are never read. */
+/** `era` is the time of the account's last deletion, or 0. Files of an earlier era are never read. */
 export type CloudFile = { era: number } & (
     | { kind: 'start' }
     | { kind: 'records'; bucket: string; fingerprint: string; device: string }

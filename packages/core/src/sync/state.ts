@@ -6,6 +6,8 @@ export const syncStateSchema = z.object({
     device: z.string(),
     /** Null until the device has synced or deleted the account. */
     era: z.int().nonnegative().nullable(),
+    /** When the device first synced in that era. */
+    joinedAt: z.number(),
     /** The files whose content this device holds. */
     held: z.array(z.string()),
     /** When each damaged file was first found so. */
@@ -16,6 +18,6 @@ export const syncStateSchema = z.object({
 
 export type SyncState = z.infer<typeof syncStateSchema>;
 
-export function newSyncState(device: string, era: number | null = null): SyncState {
-    return { version: 1, device, era, held: [], damagedSince: {}, staleLyrics: [] };
+export function newSyncState(device: string, era: number | null = null, joinedAt = 0): SyncState {
+    return { version: 1, device, era, joinedAt, held: [], damagedSince: {}, staleLyrics: [] };
 }

@@ -7,7 +7,7 @@ import { Chip, ChipChoice } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useKeys } from '@/hooks/use-keys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setPreferences } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { selectPreferences } from '@/store/selectors';
 import { useSignalPart } from '@/utils/signal';
 
@@ -61,14 +61,14 @@ export function Dock({ session }: { session: PlayerSession }) {
                 <PlayButton session={session} />
                 <IconButton name="next" label="Next line" onPress={move(playback.nextLine)} />
             </View>
-            <View className="mt-1 flex-row flex-wrap justify-center gap-x-1.5">
+            <View className="-mx-3 mt-1 flex-row flex-wrap justify-evenly gap-x-1.5">
                 <ChipChoice
                     label="Speed"
                     options={SPEEDS}
                     value={speed}
                     onChange={(value) => dispatch(setPreferences({ speed: value }))}
                 />
-                <View className="grow flex-row justify-end gap-x-1.5">
+                <View className="flex-row gap-x-1.5">
                     <Chip
                         role="switch"
                         label="Follow"

@@ -10,7 +10,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setPreferences } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { selectPreferences } from '@/store/selectors';
 
 const TRANSLATIONS = [

@@ -22,7 +22,7 @@ import { hideToast } from '@/components/ui/Toast';
 import { WordDetails, type WordDetailsHandle } from '@/components/word/WordDetails';
 import { useKnownPercent } from '@/hooks/use-known-percent';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setPreferences } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { selectPreferences } from '@/store/selectors';
 import { useSignal, useSignalPart } from '@/utils/signal';
 

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import type { PlayerSession } from '@/components/player/session';
 import { stopSpeaking } from '@/services/audio/pronounce';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setResumePosition } from '@/store/library-thunks';
+import { setResumePosition } from '@/store/preference-thunks';
 import { selectPreferences } from '@/store/selectors';
 
 const REMEMBER_EVERY_MS = 10_000;

@@ -16,7 +16,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useKeys } from '@/hooks/use-keys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setPreferences } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { startRound } from '@/store/review-slice';
 import { selectCardsInPlay, selectDueCounts, selectPreferences, selectToday } from '@/store/selectors';
 import { plural } from '@/utils/format';

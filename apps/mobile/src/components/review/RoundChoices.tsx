@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setPreferences } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { selectDueCounts, selectPreferences } from '@/store/selectors';
 import { classNames } from '@/utils/class-names';
 import { toggled } from '@/utils/toggled';

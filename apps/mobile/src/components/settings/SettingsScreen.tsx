@@ -10,7 +10,8 @@ import { Row, RowGroup } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { saveProfile, setPreferences } from '@/store/library-thunks';
+import { saveProfile } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { selectPreferences, selectProfile } from '@/store/selectors';
 
 const THEMES = [

@@ -10,6 +10,7 @@ import { KeyboardProvider } from '@/components/ui/Keyboard';
 import { ToastHost } from '@/components/ui/Toast';
 import { ThemeProvider } from '@/context/theme-context';
 import { useFontsReady } from '@/hooks/use-fonts-ready';
+import { removeCopies } from '@/services/files/copies';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { loadLibrary } from '@/store/library-thunks';
 import { selectLibraryStatus, selectPreferences, selectProfile } from '@/store/selectors';
@@ -42,6 +43,7 @@ export function AppShell({ children }: { children: ReactNode }) {
         // The shell mounts again after a screen has thrown, with the records already loaded.
         if (selectLibraryStatus(store.getState()) !== 'ready') {
             void store.dispatch(loadLibrary());
+            removeCopies();
         }
     }, [store]);
 

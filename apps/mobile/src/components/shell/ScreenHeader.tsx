@@ -2,7 +2,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useScheme } from '@/context/theme-context';
 import { useAppDispatch } from '@/store/hooks';
-import { setPreferences } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 
 function ThemeSwitch() {
     const dispatch = useAppDispatch();

@@ -3,7 +3,7 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Animated, PanResponder, Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AboveKeyboard } from '@/components/ui/Keyboard';
+import { AboveKeyboard, useKeyboardHeight } from '@/components/ui/Keyboard';
 import { COLUMN } from '@/components/ui/Screen';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
@@ -24,6 +24,7 @@ function settle(offset: Animated.Value) {
 export function SheetFrame({ open, onClose, children }: SheetFrameProps) {
     const { height } = useWindowDimensions();
     const { top, bottom } = useSafeAreaInsets();
+    const keyboard = useKeyboardHeight();
     const still = useReducedMotion();
     const [offset] = useState(() => new Animated.Value(0));
 
@@ -59,7 +60,7 @@ export function SheetFrame({ open, onClose, children }: SheetFrameProps) {
                 <Animated.View style={{ transform: [{ translateY: offset }], pointerEvents: 'box-none' }}>
                     <View
                         className={`rounded-t-sheet border-t border-border bg-page ${COLUMN} ${open ? 'web:motion-safe:animate-rise' : ''}`}
-                        style={{ maxHeight: height - top - 48, paddingBottom: bottom }}
+                        style={{ maxHeight: height - keyboard - top - 48, paddingBottom: keyboard > 0 ? 0 : bottom }}
                     >
                         <View {...pull.panHandlers} className="items-center pb-1 pt-2 web:touch-none">
                             <View className="h-1 w-9 rounded-full bg-border" />

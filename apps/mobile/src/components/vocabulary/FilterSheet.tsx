@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SongChoice } from '@/components/vocabulary/SongChoice';
 import { describeFilter } from '@/components/vocabulary/wording';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { setPreferences } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { selectPreferences } from '@/store/selectors';
 import { NO_FILTERS, selectFilter, selectFilteredItems } from '@/store/vocabulary-selectors';
 import { capitalise, plural } from '@/utils/format';

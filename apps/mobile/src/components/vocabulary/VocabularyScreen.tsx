@@ -14,7 +14,8 @@ import { ListSkeleton, WordList } from '@/components/vocabulary/WordList';
 import { useFocusedSelector } from '@/hooks/use-focused-selector';
 import { useNativeMeanings } from '@/hooks/use-native-language';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { loadWords, setPreferences } from '@/store/library-thunks';
+import { loadWords } from '@/store/library-thunks';
+import { setPreferences } from '@/store/preference-thunks';
 import { selectWordsReady } from '@/store/selectors';
 import { NO_FILTERS, selectFilteredItems, selectSortedItems } from '@/store/vocabulary-selectors';
 

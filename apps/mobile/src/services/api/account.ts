@@ -13,8 +13,9 @@ export const exchangeCode = (email: string, code: string) =>
 export const exchangeAppleToken = (body: AppleSignIn) =>
     fetchJson('/auth/apple', sessionSchema, { method: 'POST', body });
 
+/** Android's fetch gives a POST with no body one stray byte, which the server would refuse. */
 export const endSession = (token: string) =>
-    fetchBytes('/auth/signout', { method: 'POST', headers: { authorization: `Bearer ${token}` } });
+    fetchBytes('/auth/signout', { method: 'POST', body: {}, headers: { authorization: `Bearer ${token}` } });
 
 export const deleteAccount = () => fetchBytes('/account', { method: 'DELETE', signedIn: true });
 

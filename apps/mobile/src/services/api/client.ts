@@ -4,6 +4,8 @@ import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
 import type { ZodType } from 'zod';
 
+import { unlessCancelled } from '@/utils/cancel';
+
 /** A browser talks to the server that served it. */
 export const API_URL = Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000');
 
@@ -97,13 +99,21 @@ async function exchange(path: string, token: string | null | undefined, options:
             },
         });
         const length = options.expectedBytes ?? Number(response.headers.get('content-length'));
-        const bytes = await readBody(response, (received) => {
+        const reading = readBody(response, (received) => {
             clearTimeout(timer);
             timer = setTimeout(abort, timeoutMs);
             if (length > 0) {
                 onProgress?.(Math.min(1, received / length));
             }
         });
+        // A phone's fetch can hang, or end early without an error, when the connection drops.
+        const bytes = await unlessCancelled(request.signal, reading);
+        if (
+            !response.headers.has('content-encoding') &&
+            bytes.length < Number(response.headers.get('content-length'))
+        ) {
+            throw new Error('The answer was cut short.');
+        }
         return { ok: response.ok, status: response.status, bytes };
     } catch {
         if (signal?.aborted) {

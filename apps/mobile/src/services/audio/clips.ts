@@ -2,7 +2,7 @@
 import type { Span } from '@song/core/timeline/span';
 import type { AudioPlayer } from 'expo-audio';
 
-import { closePlayer, openPlayer, seekExactly, setRate, takeTurn } from '@/services/audio/sound';
+import { closePlayer, openPlayer, seekExactly, setRate, startPlayer, takeTurn } from '@/services/audio/sound';
 import { audioUri } from '@/services/songs/song-files';
 
 /** Enough for this card, the next, and their spoken words. */
@@ -12,10 +12,21 @@ const LEAST_WAIT_MS = 10;
 
 const players = new Map<string, Promise<AudioPlayer | null>>();
 let turn = 0;
-let sounding: { player: AudioPlayer; timer: ReturnType<typeof setTimeout> } | null = null;
+let sounding: { player: AudioPlayer; endMs: number; timer: ReturnType<typeof setTimeout> } | null = null;
+
+/** Android stops timers in the background, and the system resumes a player after a call. Status events still come. */
+async function openWatched(uri: string): Promise<AudioPlayer | null> {
+    const player = await openPlayer(uri);
+    player?.addListener('playbackStatusUpdate', () => {
+        if (player.playing && (player !== sounding?.player || player.currentTime * 1000 >= sounding.endMs)) {
+            player.pause();
+        }
+    });
+    return player;
+}
 
 async function playerFor(uri: string): Promise<AudioPlayer | null> {
-    const opening = players.get(uri) ?? openPlayer(uri);
+    const opening = players.get(uri) ?? openWatched(uri);
     players.delete(uri);
     players.set(uri, opening);
     for (const [oldUri, old] of [...players].slice(0, -OPEN_PLAYERS)) {
@@ -47,7 +58,7 @@ export function stopClip(): void {
 function stopAt(player: AudioPlayer, endMs: number, rate: number): void {
     const left = () => (endMs - player.currentTime * 1000) / rate;
     const check = () => (left() <= END_SLACK_MS || player.paused ? stopClip() : stopAt(player, endMs, rate));
-    sounding = { player, timer: setTimeout(check, Math.max(left(), LEAST_WAIT_MS)) };
+    sounding = { player, endMs, timer: setTimeout(check, Math.max(left(), LEAST_WAIT_MS)) };
 }
 
 /** Plays `span` of a recording, or all of it. Resolves as it starts, with false if the recording is missing. */
@@ -65,8 +76,7 @@ export async function playRecording(source: Promise<string | null>, span: Span |
     }
     setRate(player, rate);
     await seekExactly(player, span?.startMs ?? 0);
-    if (mine === turn) {
-        player.play();
+    if (mine === turn && startPlayer(player)) {
         stopAt(player, span?.endMs ?? player.duration * 1000, rate);
     }
     return true;

@@ -5,7 +5,7 @@ import * as Speech from 'expo-speech';
 
 import { fetchBytes } from '@/services/api/client';
 import { playRecording, stopClip } from '@/services/audio/clips';
-import { takeTurn } from '@/services/audio/sound';
+import { prepareSound, takeTurn } from '@/services/audio/sound';
 import { files } from '@/services/files';
 import { clipsUri } from '@/services/songs/song-files';
 
@@ -19,12 +19,18 @@ export interface Pronounceable {
 
 const SERVER_WAIT_MS = 6000;
 let voices: Speech.Voice[] = [];
+let utterance = 0;
+
+/** A browser says so; Android names such a voice `…-network`. */
+function isLocal(voice: Speech.Voice): boolean {
+    return 'localService' in voice ? Boolean(voice.localService) : !voice.identifier.endsWith('-network');
+}
 
 /** Asks for the device's voices ahead of the first tap. A browser that has none never answers. */
 export function loadVoices(): void {
     Speech.getAvailableVoicesAsync().then(
         // A voice that works over the network would send words to a third party, and fail offline.
-        (found) => (voices = found.filter((voice) => !('localService' in voice) || voice.localService)),
+        (found) => (voices = found.filter(isLocal)),
         () => (voices = []),
     );
 }
@@ -38,6 +44,7 @@ function voiceFor(variant: Variant): Speech.Voice | undefined {
 }
 
 function stopVoice(): void {
+    utterance++;
     void Speech.stop();
 }
 
@@ -54,20 +61,35 @@ async function serverSpeech(text: string, variant: Variant): Promise<string | nu
     }
 }
 
-/** Resolves as it starts, with false if nothing can say the word. */
-export async function pronounce({ text, variant, songId, ttsUri }: Pronounceable, rate = 1): Promise<boolean> {
-    const voice = voiceFor(variant);
-    if (voice) {
-        takeTurn(stopVoice);
-        await Speech.stop();
-        Speech.speak(text, { language: voice.language, voice: voice.identifier, rate: 0.9 * rate });
-        return true;
-    }
+async function playSpoken({ text, variant, songId, ttsUri }: Pronounceable, rate: number): Promise<boolean> {
     const span = ttsUri ? parseMediaFragment(ttsUri) : null;
     if (songId && span && (await playRecording(clipsUri(songId), span, rate))) {
         return true;
     }
     return playRecording(serverSpeech(text, variant), null, rate);
+}
+
+/** Resolves as it starts, with false if nothing can say the word. */
+export async function pronounce(word: Pronounceable, rate = 1): Promise<boolean> {
+    const voice = voiceFor(word.variant);
+    if (!voice) {
+        return playSpoken(word, rate);
+    }
+    takeTurn(stopVoice);
+    stopVoice();
+    const mine = utterance;
+    await prepareSound();
+    // Android lists voices that aren't installed. A browser also reports being stopped as an error.
+    function onError() {
+        if (mine === utterance) {
+            voices = voices.filter((other) => other !== voice);
+            void playSpoken(word, rate);
+        }
+    }
+    if (mine === utterance) {
+        Speech.speak(word.text, { language: voice.language, voice: voice.identifier, rate: 0.9 * rate, onError });
+    }
+    return true;
 }
 
 /** Stops a clip or a pronunciation. */

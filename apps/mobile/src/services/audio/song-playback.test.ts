@@ -117,7 +117,8 @@ it('goes to the line’s start first, then to the line before', async () => {
 it('ends, and then starts from the top', async () => {
     playback.playLine(2);
     await listen(200);
-    player.report({ playing: false, paused: true }, { didJustFinish: true });
+    player.report({ playing: false, paused: true });
+    player.report({}, { didJustFinish: true });
     expect(playback.phase.get()).toBe('ended');
     playback.play();
     expect([playback.phase.get(), playback.positionMs.get()]).toEqual(['playing', 0]);
@@ -130,6 +131,21 @@ it('lets only one sound play at a time', async () => {
     expect([player.playing, clip.playing, clip.currentTime]).toEqual([false, true, 1]);
     playback.play();
     expect([player.playing, clip.playing]).toEqual([true, false]);
+});
+
+it('ends a clip from status events alone, as in the background', async () => {
+    await playClip('other', { startMs: 1000, endMs: 2000 });
+    const clip = players.findLast(({ source }) => source.uri.includes('other'));
+    clip.report({ currentTime: 2.05 });
+    expect(clip.playing).toBe(false);
+});
+
+it('stays paused when the system refuses the sound', () => {
+    player.play = () => {
+        throw new Error('Session activation failed');
+    };
+    playback.play();
+    expect(playback.phase.get()).toBe('paused');
 });
 
 it('does not start a clip that was stopped while it loaded', async () => {

@@ -5,7 +5,7 @@ import { paddedSpan } from '@song/core/timeline/span';
 import { createTimeline, type Timeline } from '@song/core/timeline/timeline';
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 
-import { closePlayer, openPlayer, seekExactly, setRate, takeTurn } from '@/services/audio/sound';
+import { closePlayer, openPlayer, seekExactly, setRate, startPlayer, takeTurn } from '@/services/audio/sound';
 import { audioUri } from '@/services/songs/song-files';
 import { createSignal } from '@/utils/signal';
 
@@ -102,8 +102,9 @@ export class SongPlayback {
             this.seek(0);
         }
         setRate(this.player, this.settings.speed);
-        this.player.play();
-        this.enterPlaying();
+        if (startPlayer(this.player)) {
+            this.enterPlaying();
+        }
     };
 
     pause = (): void => {
@@ -193,7 +194,8 @@ export class SongPlayback {
         if (!this.player || this.seeks > 0) {
             return;
         }
-        if (status.didJustFinish && phase === 'playing') {
+        // An earlier event may already have found the player stopped.
+        if (status.didJustFinish && phase !== 'ended') {
             this.moveTo({ ...this.head, positionMs: this.pack.song.durationMs });
             if (this.loopedLine.get() !== null) {
                 return this.play();

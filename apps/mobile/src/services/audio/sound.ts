@@ -9,11 +9,11 @@ const STATUS_INTERVAL_MS = 100;
 let audioMode: Promise<void> | undefined;
 let silenceCurrent: (() => void) | undefined;
 
-/** Silences whatever is sounding. `silence` is called in turn when the next sound starts. */
-export function takeTurn(silence: () => void): void {
+/** Silences whatever is sounding. `stop` is called in turn when the next sound starts. */
+export function takeTurn(stop: () => void): void {
     const previous = silenceCurrent;
-    silenceCurrent = silence;
-    if (previous !== silence) {
+    silenceCurrent = stop;
+    if (previous !== stop) {
         previous?.();
     }
 }
@@ -24,14 +24,31 @@ export function closePlayer(player: AudioPlayer): void {
     player.release();
 }
 
-/** Resolves once the audio can play, or with null if it does not load. */
-export async function openPlayer(uri: string): Promise<AudioPlayer | null> {
-    audioMode ??= setAudioModeAsync({
+export function prepareSound(): Promise<void> {
+    return (audioMode ??= setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: true,
         interruptionMode: 'doNotMix',
-    });
-    await audioMode;
+    }));
+}
+
+export function silence(): void {
+    silenceCurrent?.();
+}
+
+/** False when the system won't give the app the sound, as during a call on iOS. */
+export function startPlayer(player: AudioPlayer): boolean {
+    try {
+        player.play();
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+/** Resolves once the audio can play, or with null if it does not load. */
+export async function openPlayer(uri: string): Promise<AudioPlayer | null> {
+    await prepareSound();
     const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
     if (player.isLoaded) {
         return player;

@@ -111,3 +111,8 @@ export async function loadLexicon(lang: Language, native: Language, onProgress?:
         loading.watchers.clear();
     }
 }
+
+export function removeAllPacks(): Promise<void> {
+    current = null;
+    return files.remove(ROOT);
+}

@@ -2,11 +2,7 @@
 import { songPackageSchema, type SongPackage } from '@song/core/song/schema';
 
 import { files } from '@/services/files';
-
-const ROOT = 'songs';
-const PACKAGE = 'package.json';
-const packagePath = (songId: string) => `${ROOT}/${songId}/${PACKAGE}`;
-const clipsPath = (songId: string) => `${ROOT}/${songId}/clips.mp3`;
+import { CLIPS, fileOf, isAudio, LYRICS, songFolder, songPath, SONGS } from '@/services/songs/song-paths';
 
 export interface SongMedia {
     audio: Uint8Array;
@@ -22,7 +18,7 @@ export class DamagedSongError extends Error {
 }
 
 export async function readPackage(songId: string): Promise<SongPackage | null> {
-    const text = await files.readText(packagePath(songId));
+    const text = await files.readText(songPath(songId, LYRICS));
     try {
         return text === null ? null : songPackageSchema.parse(JSON.parse(text));
     } catch (error) {
@@ -32,17 +28,17 @@ export async function readPackage(songId: string): Promise<SongPackage | null> {
 
 /** Replaces the lyrics of a song whose audio is already stored. */
 export function writePackage(pack: SongPackage): Promise<void> {
-    return files.write(packagePath(pack.song.id), JSON.stringify(pack));
+    return files.write(songPath(pack.song.id, LYRICS), JSON.stringify(pack));
 }
 
 /** Stores a whole song, or nothing. */
 export async function storeSong(pack: SongPackage, { audio, extension, clips }: SongMedia): Promise<void> {
     const songId = pack.song.id;
-    await files.remove(packagePath(songId));
+    await files.remove(songPath(songId, LYRICS));
     try {
-        await files.write(`${ROOT}/${songId}/audio.${extension}`, audio);
+        await files.write(songPath(songId, `audio.${extension}`), audio);
         if (clips) {
-            await files.write(clipsPath(songId), clips);
+            await files.write(songPath(songId, CLIPS), clips);
         }
         await writePackage(pack);
     } catch (error) {
@@ -51,8 +47,8 @@ export async function storeSong(pack: SongPackage, { audio, extension, clips }: 
     }
 }
 
-export async function audioPath(songId: string): Promise<string | undefined> {
-    return (await files.list(`${ROOT}/${songId}`)).find((path) => path.includes('/audio.'));
+async function audioPath(songId: string): Promise<string | undefined> {
+    return (await files.list(songFolder(songId))).find((path) => isAudio(fileOf(path)));
 }
 
 export async function audioUri(songId: string): Promise<string | null> {
@@ -61,16 +57,16 @@ export async function audioUri(songId: string): Promise<string | null> {
 }
 
 export function clipsUri(songId: string): Promise<string | null> {
-    return files.uri(clipsPath(songId));
+    return files.uri(songPath(songId, CLIPS));
 }
 
 export async function storedSongIds(): Promise<string[]> {
-    return (await files.list(ROOT)).filter((path) => path.endsWith(`/${PACKAGE}`)).map((path) => path.split('/')[1]);
+    return (await files.list(SONGS)).filter((path) => fileOf(path) === LYRICS).map((path) => path.split('/')[1]);
 }
 
 /** Leaves the small file of spoken words, which the song's cards go on playing. */
 export async function removeSongFiles(songId: string): Promise<void> {
-    await files.remove(packagePath(songId));
+    await files.remove(songPath(songId, LYRICS));
     const path = await audioPath(songId);
     if (path) {
         await files.remove(path);
@@ -78,5 +74,5 @@ export async function removeSongFiles(songId: string): Promise<void> {
 }
 
 export function removeAllSongFiles(): Promise<void> {
-    return files.remove(ROOT);
+    return files.remove(SONGS);
 }

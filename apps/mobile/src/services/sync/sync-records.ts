@@ -12,10 +12,14 @@ import type { Database } from '@/storage/database';
 import { logShelf } from '@/storage/layout';
 
 async function readBucket(run: SyncRun, file: CloudFile): Promise<Change | null> {
+    // A file that can't be read just now is late, not damaged.
+    const text = await run.device.cloud.read(cloudName(file)).catch(() => null);
+    if (text === null) {
+        run.waiting++;
+        return null;
+    }
     try {
-        const text = await run.device.cloud.read(cloudName(file));
-        run.waiting += text === null ? 1 : 0;
-        return text === null ? null : decodeChange(text);
+        return decodeChange(text);
     } catch (error) {
         if (error instanceof NewerFormatError) {
             run.outdated = true;

@@ -3,11 +3,11 @@ import type { SongRecord } from '@song/core/records/schema';
 import { songPackageSchema } from '@song/core/song/schema';
 import { cloudName, type CloudFile } from '@song/core/sync/cloud-file';
 
+import { CLIPS, fileOf, isAudio, LYRICS, songFolder, songPath } from '@/services/songs/song-paths';
 import type { SyncRun } from '@/services/sync/sync-run';
 
 type SongFile = Extract<CloudFile, { kind: 'song' }>;
 
-const LYRICS = 'package.json';
 const INCOMING = 'sync/incoming';
 
 function isWhole({ file, size }: SongFile, bytes: Uint8Array): boolean {
@@ -32,7 +32,7 @@ async function receive(run: SyncRun, file: SongFile): Promise<void> {
     if (!bytes) {
         run.waiting++;
     } else if (isWhole(file, bytes)) {
-        await files.write(`songs/${file.songId}/${file.file}`, bytes);
+        await files.write(songPath(file.songId, file.file), bytes);
         run.hold(file);
     } else {
         await run.foundDamaged(file);
@@ -41,7 +41,7 @@ async function receive(run: SyncRun, file: SongFile): Promise<void> {
 
 async function send(run: SyncRun, file: Omit<SongFile, 'size'>): Promise<void> {
     const { cloud, files } = run.device;
-    const path = `songs/${file.songId}/${file.file}`;
+    const path = songPath(file.songId, file.file);
     const [bytes, uri] = [await files.readBytes(path), await files.uri(path)];
     if (bytes && uri) {
         const sized = { ...file, size: bytes.length };
@@ -55,8 +55,7 @@ async function syncSong(
     { id: songId, packageUpdatedAt }: SongRecord,
     inCloud: SongFile[],
 ): Promise<void> {
-    const local = async () =>
-        (await run.device.files.list(`songs/${songId}`)).map((path) => path.slice(path.lastIndexOf('/') + 1));
+    const local = async () => (await run.device.files.list(songFolder(songId))).map(fileOf);
     const versionOf = (file: string) => (file === LYRICS ? (packageUpdatedAt ?? 0) : 0);
     const current = inCloud.filter(({ file, version }) => version === versionOf(file));
     const wanted = current.filter((file) => !run.holds(file));
@@ -67,11 +66,7 @@ async function syncSong(
     }
     // The lyrics come last: a song that has them counts as whole.
     const lyrics = wanted.find(({ file }) => file === LYRICS);
-    if (
-        lyrics &&
-        (!here.includes(LYRICS) || run.staleLyrics.has(songId)) &&
-        (await local()).some((file) => file.startsWith('audio.'))
-    ) {
+    if (lyrics && (!here.includes(LYRICS) || run.staleLyrics.has(songId)) && (await local()).some(isAudio)) {
         await receive(run, lyrics);
         if (run.holds(lyrics)) {
             run.staleLyrics.delete(songId);
@@ -100,8 +95,8 @@ export async function syncSongs(run: SyncRun): Promise<void> {
             await run.remove(file);
         }
         // The spoken words stay, for the song's cards.
-        for (const path of (await run.device.files.list(`songs/${song.id}`)).filter(
-            (each) => !each.endsWith('/clips.mp3'),
+        for (const path of (await run.device.files.list(songFolder(song.id))).filter(
+            (each) => fileOf(each) !== CLIPS,
         )) {
             await run.device.files.remove(path);
         }

@@ -233,17 +233,20 @@ it('after Delete account, a device that was offline does not bring the data back
     const { server, a, b } = await pair();
     await b.rate('nube', '3');
     await synchronise(b);
+    a.clock += HOUR;
     await eraseEverywhere(a);
     await settle(a);
     await settle(b, a);
     expect([(await a.records()).items.size, (await b.records()).profile, [...server.keys()]]).toEqual([
         0,
         null,
-        ['1.start'],
+        [`${a.clock}.start`],
     ]);
 
-    const newPhone = phone(server, 'c');
+    // It syncs once before iCloud has shown it anything.
+    const newPhone = phone(server, 'c', 2 * HOUR);
     await newPhone.rate('sol', '1');
+    await synchronise(newPhone);
     await settle(newPhone, a);
     expect([...(await a.records()).items.keys()]).toEqual(['es:sol']);
 });

@@ -1,6 +1,6 @@
 // A whole sync, and the deletion that every device of the account will follow.
 import { cloudName, parseCloudName, type CloudFile } from '@song/core/sync/cloud-file';
-import { newSyncState } from '@song/core/sync/state';
+import { newSyncState, type SyncState } from '@song/core/sync/state';
 
 import { receiveRecords, sendRecords } from '@/services/sync/sync-records';
 import { readState, SyncRun, writeState, type Device } from '@/services/sync/sync-run';
@@ -17,6 +17,12 @@ function latestEra(listed: CloudFile[], known: number | null): number {
     return listed.reduce((latest, { era }) => Math.max(latest, era), known ?? 0);
 }
 
+/** A new phone may have synced before iCloud told it of an old deletion. What it learned by itself since then stays. */
+function holdsDeletedAccount({ era, joinedAt, held, device }: SyncState, deletedAt: number): boolean {
+    const tookFromOthers = held.map(parseCloudName).some((file) => file?.kind === 'records' && file.device !== device);
+    return era !== null && (joinedAt < deletedAt || tookFromOthers);
+}
+
 export async function synchronise(device: Device): Promise<SyncResult> {
     if ((await device.cloud.status()) === 'local-only') {
         return 'local-only';
@@ -25,11 +31,10 @@ export async function synchronise(device: Device): Promise<SyncResult> {
     let state = await readState(device);
     const era = latestEra(listed, state.era);
     if (state.era !== era) {
-        // The account was deleted on another device. One that has never synced holds none of that account.
-        if (state.era !== null) {
+        if (holdsDeletedAccount(state, era)) {
             await device.erase();
         }
-        state = newSyncState(state.device, era);
+        state = newSyncState(state.device, era, device.now());
         await writeState(device, state);
     }
 
@@ -58,7 +63,7 @@ export async function synchronise(device: Device): Promise<SyncResult> {
 export async function eraseEverywhere(device: Device): Promise<void> {
     const state = await readState(device);
     const reachable = (await device.cloud.status()) === 'icloud';
-    const era = latestEra(reachable ? await listFiles(device) : [], state.era) + 1;
+    const era = Math.max(device.now(), latestEra(reachable ? await listFiles(device) : [], state.era) + 1);
     await device.erase();
-    await writeState(device, newSyncState(state.device, reachable || state.era !== null ? era : null));
+    await writeState(device, newSyncState(state.device, reachable || state.era !== null ? era : null, era));
 }

@@ -3,7 +3,8 @@ import { linesOfTranscript, WHISPER_RATE, whisperOptions } from '@song/core/impo
 import { decodeAudioData } from 'react-native-audio-api';
 import { initWhisper } from 'whisper.rn/index';
 
-import { mixDown, unlessCancelled, type Transcriber, type Transcription } from '@/services/transcriber/transcriber';
+import { mixDown, type Transcriber, type Transcription } from '@/services/transcriber/transcriber';
+import { unlessCancelled } from '@/utils/cancel';
 
 async function hear({ audioUri, modelUri, lang, durationMs, signal, onProgress }: Transcription) {
     const audio = await decodeAudioData(audioUri, WHISPER_RATE);

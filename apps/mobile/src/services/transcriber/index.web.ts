@@ -1,7 +1,8 @@
 // In a browser: whisper.cpp as WebAssembly, in the worker at public/transcriber.js. It counts in milliseconds.
 import { linesOfTranscript, WHISPER_RATE, whisperOptions, type Transcript } from '@song/core/import/transcript';
 
-import { mixDown, unlessCancelled, type Transcriber, type Transcription } from '@/services/transcriber/transcriber';
+import { mixDown, type Transcriber, type Transcription } from '@/services/transcriber/transcriber';
+import { unlessCancelled } from '@/utils/cancel';
 
 type Report = { percent: number } | { transcript: Transcript } | { failure: string };
 

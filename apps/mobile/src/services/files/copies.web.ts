@@ -1,0 +1,2 @@
+// A browser keeps no copy of a picked or downloaded file.
+export function removeCopies(): void {}
