@@ -26,6 +26,14 @@
         <noscript>This app needs JavaScript.</noscript>
         <div id="root"></div>
         <script>
+            // expo-audio drops the promise of `play()`, which rejects when a pause comes before the sound has begun.
+            addEventListener(
+                'unhandledrejection',
+                (event) =>
+                    /play\(\)/.test(event.reason?.message) &&
+                    event.reason.name === 'AbortError' &&
+                    event.preventDefault(),
+            );
             // The development server has no such file, and the app works without it.
             addEventListener('load', () =>
                 setTimeout(() => navigator.serviceWorker?.register('/offline.js').catch(() => {}), 1000),
