@@ -48,7 +48,9 @@ export async function inspectAudio(picked: DocumentPickerAsset): Promise<Inspect
         import('file-type'),
         import('music-metadata'),
     ]);
-    const extension = EXTENSIONS[(await fileTypeFromBuffer(bytes).catch(() => null))?.ext ?? ''];
+    // An MP3 whose tag misstates its own length is not recognised, and plays all the same.
+    const tagged = String.fromCharCode(...bytes.subarray(0, 3)) === 'ID3';
+    const extension = EXTENSIONS[(await fileTypeFromBuffer(bytes).catch(() => null))?.ext ?? (tagged ? 'mp3' : '')];
     // The tag reader's own detection fails under Metro, so it is told the kind by a name.
     const tags = await parseBuffer(bytes, { path: `song.${extension}` }, { skipCovers: true }).catch(() => null);
     if (/\.(m4p|aax)$/i.test(picked.name) || PROTECTED.test(tags?.format.codec ?? '')) {
