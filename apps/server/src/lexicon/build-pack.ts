@@ -1,8 +1,16 @@
 // Builds a language pair's pack: the written content laid over the compiled open data.
 import type { Language } from '@song/core/language';
-import { decodeEntry, encodeEntry, encodeWeight, type Pack, tableKey } from '@song/core/lexicon/pack';
+import {
+    applyEdit,
+    decodeEntry,
+    decodeInflection,
+    encodeEntry,
+    encodeWeight,
+    type Pack,
+    tableKey,
+} from '@song/core/lexicon/pack';
 import { rarity } from '@song/core/lexicon/related';
-import { buildTable, type Item, readTable } from '@song/core/lexicon/sorted-table';
+import { buildTable, findItems, type Item, readTable } from '@song/core/lexicon/sorted-table';
 import { broadClass, entriesAt, listedReadings, type Reading } from '@song/core/lexicon/tables';
 import type { Entry } from '@song/core/lexicon/types';
 import type { CoreEntry, Gloss } from '@song/core/lexicon/written';
@@ -10,6 +18,7 @@ import type { CoreEntry, Gloss } from '@song/core/lexicon/written';
 import { sha256 } from '../hash';
 import { type Compiled, readCompiled } from './compiled';
 import { loadSenses } from './content';
+import { formsWithHeadwords } from './headword-forms';
 import { createTranslator, type Links, type Translator } from './translate';
 import { loadWritten } from './written';
 
@@ -18,6 +27,8 @@ const NEXT_READING = 0.3;
 /** What a reading counts that only the compiled data has. */
 const UNWRITTEN_READING = 0.15;
 const COMMON_RANK = 8000;
+/** A derived word is rarer than its stem, by an unknown amount. */
+const COMMONEST_UNCOUNTED = 3000;
 const OPEN_CLASSES = ['NOUN', 'VERB', 'ADJ'];
 
 type Lemmas = Map<string, (Entry & Links)[]>;
@@ -45,13 +56,21 @@ function writtenEntry(gloss: Gloss, known: (Entry & Links)[], translator: Transl
     return { lemma: gloss.lemma, pos: gloss.pos, rank, ...translator.written(gloss, match) };
 }
 
-function lemmaTable(lang: Language, known: Lemmas, glosses: Gloss[], translator: Translator): string {
+/** The uses of a headword that the compiled data lacks were counted under the lemma that it took it for. */
+function countedRank(forms: string, known: Lemmas, key: string): number | null {
+    const [inflection] = findItems(forms, key).map(decodeInflection);
+    const rank = inflection && known.get(applyEdit(key, inflection))?.[0].rank;
+    return rank ? Math.max(rank, COMMONEST_UNCOUNTED) : null;
+}
+
+function lemmaTable(lang: Language, forms: string, known: Lemmas, glosses: Gloss[], translator: Translator): string {
     const rows = new Map<string, Entry[]>();
     for (const gloss of glosses) {
         const key = tableKey(gloss.lemma, lang);
         const row = rows.get(key) ?? [];
         if (!row.some((entry) => sameClass(entry, gloss) && entry.lemma === gloss.lemma)) {
-            rows.set(key, [...row, writtenEntry(gloss, known.get(key) ?? [], translator)]);
+            const entry = writtenEntry(gloss, known.get(key) ?? [], translator);
+            rows.set(key, [...row, { ...entry, rank: entry.rank ?? countedRank(forms, known, key) }]);
         }
     }
     for (const [key, entries] of known) {
@@ -102,8 +121,9 @@ export function buildPack(lang: Language, native: Language): Pack {
     const known = readLemmas(compiled, native);
     const { credits, forms, plain, endings } = compiled;
     const vocable = senses.get('la.intj')?.words[native] ?? null;
-    const lemmas = lemmaTable(lang, known, glosses, translator);
+    const lemmas = lemmaTable(lang, forms, known, glosses, translator);
     const pack: Pack = { lang, native, version: '', credits, vocable, core: '', forms, plain, endings, lemmas };
     pack.core = coreTable(pack, known, core, translator);
+    pack.forms = formsWithHeadwords({ ...pack, core: '' }, glosses);
     return { ...pack, version: sha256(Object.values(pack).join('\n')).slice(0, 12) };
 }

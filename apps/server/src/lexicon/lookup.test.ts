@@ -68,6 +68,54 @@ describe('lemmas', () => {
     });
 });
 
+describe('written headwords', () => {
+    it.each<[Language, string]>([
+        ['tr', 'başörtüsü'],
+        ['id', 'mengidap'],
+        ['el', 'αφετέρου'],
+    ])('open as themselves, whatever the form table says, %s: %s', (lang, word) => {
+        expect(lexicon(lang).lookUpLine(word)).toMatchObject([{ lemma: word, meaning: expect.any(String) }]);
+    });
+
+    it('leave a form to a likelier written word', () => {
+        expect(lemmas('es', 'yo paro')).toBe('yo parar');
+    });
+});
+
+describe('Turkish suffixes', () => {
+    it('stay on a word of their own, under any ending', () => {
+        expect(lemmas('tr', 'uykusuzum, evsizler, gereksiz, terlikler, rüzgarlı')).toBe(
+            'uykusuz evsiz gereksiz terlik rüzgarlı',
+        );
+    });
+
+    it('negate a word that no dictionary has', () => {
+        expect(lexicon('tr').lookUpLine('kelebeksiz')).toMatchObject([
+            { lemma: 'kelebeksiz', meaning: 'without + butterfly', meaningKind: 'approximate' },
+        ]);
+    });
+
+    it('are not found in stems and tenses', () => {
+        expect(lemmas('tr', 'deliyor, gitmeliyiz, hırsızlar')).toBe('delmek gitmek hırsız');
+    });
+});
+
+describe('Hungarian', () => {
+    it('finds the noun under a possessive', () => {
+        expect(lemmas('hu', 'bögrém, tükröd, hegedűm, takaródat')).toBe('bögre tükör hegedű takaró');
+    });
+
+    it('splits a compound only into two headwords', () => {
+        const meanings = lexicon('hu').lookUpLine('macskafény, karafény, xqzkablak');
+        expect(meanings.map(({ meaning }) => meaning)).toEqual(['cat + light', null, null]);
+    });
+});
+
+it('keeps Greek ό,τι whole, and splits at any other comma', () => {
+    expect(lemmas('el', 'Ό,τι θέλω,τι')).toBe('ό,τι θέλω τι');
+    expect(lexicon('el').lookUpLine('ό,τι')[0].meaning).toContain('whatever');
+});
+
 describe('meanings', () => {
     it('are exact between any two languages for a shared sense', () => {
         expect(lexicon('es', 'fi').lookUpLine('lunas')).toMatchObject([

@@ -40,7 +40,7 @@ export function createLexicon(pack: Pack): Lexicon {
 
     function isEntry(form: string): boolean {
         const listed = listedReadings(pack, form);
-        if (form.includes('-') || /'./.test(form)) {
+        if (/[-,]|'./.test(form)) {
             return listed.some(({ entry }) => entry.meaning !== null);
         }
         return listed.length > 0;

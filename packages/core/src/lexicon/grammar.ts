@@ -18,6 +18,10 @@ export interface Grammar {
     clitics: string[];
     /** Clitics attach to verbs alone. */
     verbClitics: boolean;
+    /** Endings that say whose a noun is, and what the noun or its plural has in their place. */
+    possessives: Swap[];
+    /** Case endings that can follow a possessive. */
+    afterPossessive: string[];
     /** Prefixes that leave the lemma of the word behind them. */
     inflectingPrefixes: string[];
     /** Prefixes that make a word of related meaning. */
@@ -26,12 +30,17 @@ export interface Grammar {
     derivations: Swap[];
     /** How a compound's first part ends, and how it ends alone; empty where compounds are written apart. */
     links: Swap[];
+    /** A compound's first part is a headword as it stands. */
+    bareCompounds: boolean;
     /** The parts of separable verbs. */
     particles: Set<string>;
 }
 
 type Written = Partial<
-    Record<Exclude<keyof Grammar, 'adjectiveLast' | 'articles' | 'prepositionTakesVerb' | 'verbClitics'>, string>
+    Record<
+        Exclude<keyof Grammar, 'adjectiveLast' | 'articles' | 'prepositionTakesVerb' | 'verbClitics' | 'bareCompounds'>,
+        string
+    >
 >;
 
 const ADJECTIVE_LAST: Language[] = ['es', 'fr', 'it', 'pt', 'ro', 'id'];
@@ -153,6 +162,10 @@ const WRITTEN: Record<Language, Written> = {
         beforeVerb: 'nem ne én',
         clitics:
             'ban ben ról ről ból ből nak nek hoz hez höz tól től nál nél ért ként unk ünk ink nk om em öm od ed öd im id',
+        possessives:
+            'm>k,- d>k,- nk>k,- tok>k,- tek>k,- tök>k,- ám>a ém>e ád>a éd>e ánk>a énk>e om>- em>- öm>- od>- ed>- öd>- unk>-,ok,ak ünk>-,ek,ök im>k,- id>k,- ink>k,- áim>a éim>e áid>a éid>e aim>-,ok eim>-,ök aid>-,ok eid>-,ök aink>-,ok eink>-,ök jaim>- jeim>- jaid>- jeid>- ája>a éje>e ja>- je>-',
+        afterPossessive:
+            'at et ot on en ön ba be ra re ban ben ról ről ból ből nak nek hoz hez höz tól től nál nél ért ig mal mel dal del kal kel',
         inflectingPrefixes: 'leg',
         prefixes: 'meg el ki be fel föl le át rá össze vissza oda ide szét hozzá végig elő',
         derivations:
@@ -230,10 +243,13 @@ export function grammarOf(lang: Language): Grammar {
         sung: swaps(written.sung),
         clitics: list(written.clitics),
         verbClitics: lang === 'es' || lang === 'it',
+        possessives: swaps(written.possessives),
+        afterPossessive: list(written.afterPossessive),
         inflectingPrefixes: list(written.inflectingPrefixes),
         prefixes: list(written.prefixes),
         derivations: swaps(written.derivations),
         links: swaps(written.links),
+        bareCompounds: lang === 'hu',
         particles: new Set(list(written.particles)),
     };
 }

@@ -5,6 +5,7 @@ import { type Grammar, hostsOf, swapEndings } from './grammar';
 import { applyEdit, decodeInflection, type Pack, tableKey } from './pack';
 import { rarity, splitCompound, withCompoundMeaning } from './related';
 import { findItems } from './sorted-table';
+import { withSuffixKept } from './suffixed';
 import { bareEntry, entriesAt, entryAs, listedReadings, newEntry, type Reading } from './tables';
 import type { Entry } from './types';
 
@@ -71,6 +72,17 @@ function withoutAffixes(pack: Pack, grammar: Grammar, form: string): Reading[] {
     return firstFound([...long, ...long.map(withoutAccents)], (host) => listedReadings(pack, host));
 }
 
+/** The noun in `hajam` or `titkaimat`. */
+function withoutPossessive(pack: Pack, grammar: Grammar, form: string): Reading[] {
+    const uncased = grammar.afterPossessive
+        .filter((ending) => form.endsWith(ending))
+        .map((ending) => form.slice(0, -ending.length));
+    return firstFound(
+        [form, ...uncased].flatMap((word) => swapEndings(word, grammar.possessives, SHORTEST_STEM)),
+        (noun) => listedReadings(pack, noun).filter(({ entry }) => entry.meaning && entry.pos === 'NOUN'),
+    );
+}
+
 /** The lemma whose stem differs from this one only in its accents. */
 function reaccented(pack: Pack, lemma: string, pos: PartOfSpeech): Entry | undefined {
     const plain = withoutAccents(lemma);
@@ -135,7 +147,11 @@ function unlistedReadings(pack: Pack, grammar: Grammar, form: string): Reading[]
     const name = { entry: newEntry(pack, key, 'PROPN'), weight: 0.05 };
     const attempts = [
         () => (form.includes("'") ? contractedReadings(pack, grammar, form) : []),
-        () => confirmed(pack, guesses),
+        () => {
+            const readings = confirmed(pack, guesses);
+            const owned = isMeant(readings) ? [] : withoutPossessive(pack, grammar, key);
+            return owned.length > 0 ? owned : readings;
+        },
         () => withAccents(pack, key),
         () => withoutAffixes(pack, grammar, key),
         () => respelled(pack, grammar, key),
@@ -164,6 +180,10 @@ function plainReadings(pack: Pack, grammar: Grammar, form: string): Reading[] {
     if (listed.length === 0) {
         return unlistedReadings(pack, grammar, form);
     }
+    const owned = isMeant(listed) || listed[0].entry.pos !== 'NOUN' ? [] : withoutPossessive(pack, grammar, form);
+    if (owned.length > 0) {
+        return owned;
+    }
     const typedPlain = form === withoutAccents(form) || !isMeant(listed);
     const accented = typedPlain ? withAccents(pack, form) : [];
     const limit = isMeant(listed) ? rarity(listed[0].entry) / 5 : RARE_RANK;
@@ -182,5 +202,6 @@ export function readingsOf(pack: Pack, grammar: Grammar, form: string): Reading[
     if (form.length > LONGEST_WORD) {
         return [{ entry: bareEntry(form, 'X'), weight: 1 }];
     }
-    return plainReadings(pack, grammar, form);
+    const readings = plainReadings(pack, grammar, form);
+    return pack.lang === 'tr' ? withSuffixKept(pack, form, readings) : readings;
 }

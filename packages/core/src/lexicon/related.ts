@@ -24,6 +24,9 @@ function firstPart(pack: Pack, grammar: Grammar, text: string): Entry | undefine
     const parts = swapEndings(text, grammar.links, SHORTEST_PART);
     const entries = parts.flatMap((part) => entriesAt(pack, part).filter((entry) => canBePart(part, entry)));
     const meant = entries.filter((entry) => entry.meaning).sort((a, b) => rarity(a) - rarity(b));
+    if (grammar.bareCompounds) {
+        return meant.find(({ pos }) => pos !== 'VERB');
+    }
     return meant[0] ?? listedReadings(pack, text).find(({ entry }) => entry.meaning && canBePart(text, entry))?.entry;
 }
 
@@ -44,6 +47,9 @@ export function splitCompound(pack: Pack, grammar: Grammar, word: string, find: 
         }
         const front = word.slice(0, at);
         const first = firstPart(pack, grammar, front);
+        if (grammar.bareCompounds && (!first || last.pos === 'ADV' || last.lemma.length < SHORTEST_PART)) {
+            continue;
+        }
         const cost = Math.log(rarity(last)) + (first ? Math.log(rarity(first)) : 20) + at / 2;
         if ((first || word.length - at > SHORTEST_PART + 1) && (!best || cost < best.cost)) {
             best = { front, first, last, cost };

@@ -60,11 +60,11 @@ export function senseTable(senses: Sense[]): SenseTable {
     return table;
 }
 
-/** The dictionary words in a cell, without its notes. A cell that only explains has none. */
+/** The dictionary words in a cell, without its notes. A cell that only explains has none. Greek ό,τι is one word. */
 export function headwordsOf(cell: string): string[] {
     return cell
         .replace(/\([^)]*\)/g, '')
-        .split(/[,;]/)
+        .split(/;|,(?!τι)/)
         .map((word) => word.trim())
         .filter(Boolean);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { buildTable, findItems, readTable } from './sorted-table';
+import { buildTable, findItems, readTable, replaceRows } from './sorted-table';
 
 const word = fc.string({ unit: fc.constantFrom(..."ab' éя"), minLength: 1, maxLength: 4 });
 const items = fc.array(fc.array(word, { minLength: 1, maxLength: 3 }), { minLength: 1, maxLength: 3 });
@@ -16,6 +16,17 @@ it('finds what a map of the same rows finds', () => {
                 expect(findItems(table, key)).toEqual(map.get(key) ?? []);
             }
             expect(new Map(readTable(table))).toEqual(map);
+        }),
+    );
+});
+
+it('replaces the rows it has, and no others', () => {
+    fc.assert(
+        fc.property(rows, rows, (entries, changes) => {
+            const changed = new Map(changes);
+            expect(replaceRows(buildTable(entries), changes)).toBe(
+                buildTable(entries.map(([key, old]) => [key, changed.get(key) ?? old])),
+            );
         }),
     );
 });

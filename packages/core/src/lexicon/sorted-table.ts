@@ -38,7 +38,7 @@ function readItems(table: string, start: number): string[][] {
 }
 
 /** A binary search over characters: it lands inside a row, and steps back to that row's start. */
-export function findItems(table: string, key: string): string[][] {
+function findRow(table: string, key: string): number {
     let low = 0;
     let high = table.length;
     while (low < high) {
@@ -53,7 +53,7 @@ export function findItems(table: string, key: string): string[][] {
         }
         const order = (at < key.length ? key.charCodeAt(at) : TAB) - table.charCodeAt(start + at);
         if (order === 0) {
-            return readItems(table, start + at + 1);
+            return start;
         }
         if (order < 0) {
             high = start;
@@ -61,7 +61,24 @@ export function findItems(table: string, key: string): string[][] {
             low = middle + 1;
         }
     }
-    return [];
+    return -1;
+}
+
+export function findItems(table: string, key: string): string[][] {
+    const start = findRow(table, key);
+    return start < 0 ? [] : readItems(table, start + key.length + 1);
+}
+
+/** Gives some rows new items. A key that the table lacks is ignored. */
+export function replaceRows(table: string, rows: Iterable<[key: string, items: Item[]]>): string {
+    const found = [...rows].map((row) => ({ row, start: findRow(table, row[0]) })).filter(({ start }) => start >= 0);
+    const parts: string[] = [];
+    let from = 0;
+    for (const { row, start } of found.sort((a, b) => a.start - b.start)) {
+        parts.push(table.slice(from, start), buildTable([row]));
+        from = table.indexOf('\n', start) + 1;
+    }
+    return [...parts, table.slice(from)].join('');
 }
 
 export function* readTable(table: string): Generator<[key: string, items: string[][]]> {

@@ -7,7 +7,7 @@ export interface Token {
     offset: number;
 }
 
-/** Says whether a folded form with an apostrophe or a hyphen in it is an entry of its own. */
+/** Says whether a folded form with an apostrophe, a hyphen or a comma in it is an entry of its own. */
 export type IsEntry = (form: string) => boolean;
 
 const LETTER = '0-9A-Za-zªºÀ-ÖØ-öø-\\u024f\\u0386\\u0388-\\u03ff\\u0400-\\u0481\\u048a-\\u052f\\u1e00-\\u1fbc';
@@ -46,9 +46,11 @@ function findPieces(line: string): Span[] {
 export function tokenise(line: string, lang: Language, isEntry: IsEntry = () => false): Token[] {
     const pieces = findPieces(line);
     const elides = ELIDING.includes(lang);
+    // Greek writes one word with a comma in it: ό,τι.
+    const joiners = lang === 'el' ? `${JOINERS},` : JOINERS;
     const isListed = (start: number, end: number) => isEntry(foldForm(line.slice(start, end), lang));
     const joinsNext = (at: number) =>
-        pieces[at + 1]?.start === pieces[at].end + 1 && isOneOf(JOINERS, line, pieces[at].end);
+        pieces[at + 1]?.start === pieces[at].end + 1 && isOneOf(joiners, line, pieces[at].end);
 
     function lastPieceOf(first: number): number {
         let reach = first;
