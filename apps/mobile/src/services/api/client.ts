@@ -61,21 +61,26 @@ function parseReply<Value>(bytes: Uint8Array, schema: ZodType<Value>): Value | u
     }
 }
 
-async function readBody(response: Awaited<ReturnType<typeof fetch>>, onChunk: (received: number) => void) {
+/** Reads into one buffer of the `expected` size, which grows if need be, so that a large file is never held twice. */
+async function readBody(
+    response: Awaited<ReturnType<typeof fetch>>,
+    expected: number,
+    onChunk: (received: number) => void,
+) {
     const reader = response.body?.getReader();
-    const chunks: Uint8Array[] = [];
+    let bytes = new Uint8Array(expected);
     let received = 0;
     for (let part = await reader?.read(); part?.value; part = await reader?.read()) {
-        chunks.push(part.value);
+        if (received + part.value.length > bytes.length) {
+            const larger = new Uint8Array(2 * (received + part.value.length));
+            larger.set(bytes);
+            bytes = larger;
+        }
+        bytes.set(part.value, received);
         received += part.value.length;
         onChunk(received);
     }
-    const bytes = new Uint8Array(received);
-    chunks.reduce((at, chunk) => {
-        bytes.set(chunk, at);
-        return at + chunk.length;
-    }, 0);
-    return bytes;
+    return received === bytes.length ? bytes : bytes.slice(0, received);
 }
 
 async function exchange(path: string, token: string | null | undefined, options: CallOptions) {
@@ -99,7 +104,7 @@ async function exchange(path: string, token: string | null | undefined, options:
             },
         });
         const length = options.expectedBytes ?? Number(response.headers.get('content-length'));
-        const reading = readBody(response, (received) => {
+        const reading = readBody(response, length, (received) => {
             clearTimeout(timer);
             timer = setTimeout(abort, timeoutMs);
             if (length > 0) {
