@@ -155,6 +155,13 @@ it('does not start a clip that was stopped while it loaded', async () => {
     expect(players.at(-1).playing).toBe(false);
 });
 
+it('plays a line that was asked for while the audio loaded', async () => {
+    const opening = playback.open();
+    playback.playLine(1);
+    await opening;
+    expect([players.at(-1).playing, players.at(-1).currentTime]).toEqual([true, 10]);
+});
+
 it('reports audio that is missing', async () => {
     const missing = new SongPlayback(packageOf(LINES, { id: 'gone' }), 0);
     await missing.open();

@@ -39,6 +39,7 @@ export class SongPlayback {
     private seeks = 0;
     private frame = 0;
     private openings = 0;
+    private playOnceOpen = false;
 
     constructor(
         private readonly pack: SongPackage,
@@ -66,6 +67,9 @@ export class SongPlayback {
         player.setActiveForLockScreen(true, { title: this.pack.song.title, artist: 'Song Language Learning' });
         this.phase.set('paused');
         this.seek(this.head.positionMs);
+        if (this.playOnceOpen) {
+            this.play();
+        }
     }
 
     close(): void {
@@ -95,6 +99,7 @@ export class SongPlayback {
     }
 
     play = (): void => {
+        this.playOnceOpen = !this.player;
         if (!this.player) {
             return;
         }
@@ -108,6 +113,7 @@ export class SongPlayback {
     };
 
     pause = (): void => {
+        this.playOnceOpen = false;
         if (this.player && this.phase.get() === 'playing') {
             this.player.pause();
             this.leavePlaying('paused');
