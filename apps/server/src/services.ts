@@ -39,7 +39,7 @@ async function openStore({ databaseUrl, dataDir, jobSeconds }: Config, onError: 
         ? await (await import('./db/postgres')).openPostgres(databaseUrl, onError)
         : await (await import('./db/embedded')).openEmbedded(join(dataDir, 'database'), onError);
     const { startQueue } = await import('./db/queue');
-    return { ...database, queue: await startQueue(database, jobSeconds, onError) };
+    return { ...database, queue: await database.alone(() => startQueue(database, jobSeconds, onError)) };
 }
 
 export function createServices(config: Config, stopping: AbortSignal, onError: Services['onError']): Services {

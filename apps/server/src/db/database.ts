@@ -10,6 +10,8 @@ export interface Database {
     db: Db;
     /** The same connection, as pg-boss wants it. */
     executor: PgBoss.Db;
+    /** Runs set-up work while no other process does. Two that create tables at once can deadlock. */
+    alone<Result>(work: () => Promise<Result>): Promise<Result>;
     close(): Promise<void>;
 }
 

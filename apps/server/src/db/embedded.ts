@@ -67,5 +67,6 @@ export async function openEmbedded(folder: string, onError: (error: Error) => vo
         await unlock();
     }
 
-    return { db, executor: { executeSql }, close };
+    // The folder is locked to one process, so set-up is always alone.
+    return { db, executor: { executeSql }, alone: (work) => work(), close };
 }

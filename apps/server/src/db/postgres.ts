@@ -6,7 +6,7 @@ import pg from 'pg';
 import { paths } from '../paths';
 import type { Database } from './database';
 
-const MIGRATION_LOCK = 1;
+const SET_UP_LOCK = 1;
 
 export async function openPostgres(url: string, onError: (error: Error) => void): Promise<Database> {
     const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 8000 });
@@ -14,16 +14,22 @@ export async function openPostgres(url: string, onError: (error: Error) => void)
     pool.on('error', () => {});
     pool.on('connect', (client) => client.on('error', onError));
 
-    const client = await pool.connect();
-    try {
-        // Processes that start together take turns. Closing the connection releases the lock.
-        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-        await migrate(drizzle(client), { migrationsFolder: paths.migrations });
-    } finally {
-        client.release(true);
+    async function alone<Result>(work: () => Promise<Result>): Promise<Result> {
+        const client = await pool.connect();
+        try {
+            await client.query('select pg_advisory_lock($1)', [SET_UP_LOCK]);
+            return await work();
+        } finally {
+            // Closing the connection releases the lock.
+            client.release(true);
+        }
     }
+
+    const db = drizzle(pool);
+    await alone(() => migrate(db, { migrationsFolder: paths.migrations }));
     return {
-        db: drizzle(pool),
+        db,
+        alone,
         executor: { executeSql: (text, values) => pool.query(text, values) },
         close: () => pool.end(),
     };
