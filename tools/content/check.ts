@@ -9,8 +9,7 @@ import { tokenise } from '@song/core/text/tokenise';
 
 import {
     CONTENT_FOLDER,
-    coreFile,
-    loadSenses,
+    coreFile, expressionsFile, loadSenses,
     meaningsFile,
     readContent,
     senseFiles,
@@ -119,7 +118,7 @@ function checkSongInfo(text: string): Problem[] {
     }
 }
 
-/** Checks the sense table and the given languages' songs, line bank, core and meanings. */
+/** Checks the sense table and the given languages' songs, line bank, core, meanings and expressions. */
 export function checkContent(languages: readonly Language[], folder = CONTENT_FOLDER): string[] {
     const senses = loadSenses(folder);
     const slugs = songSlugs(folder);
@@ -142,7 +141,7 @@ export function checkContent(languages: readonly Language[], folder = CONTENT_FO
                 const { entries, problems } = parseCore(text, lang);
                 return [...problems, ...unknownSenses(entries, senses, () => true)];
             }),
-            ...report(meaningsFile(lang), checkMeanings(read(meaningsFile(lang)), lang, senses)),
+            ...[meaningsFile(lang), expressionsFile(lang)].flatMap((file) => report(file, checkMeanings(read(file), lang, senses))),
         ]),
         ...slugs.flatMap((slug) => check(`songs/${slug}/song.txt`, checkSongInfo)),
         ...checkSenses(folder),

@@ -16,7 +16,7 @@ import { type Endings, inflectionsFor, learnEndings } from './endings';
 import { estimateShares } from './estimate';
 import type { Headword } from './headwords';
 import { createInventory, type Lemma, OPEN_CLASSES } from './lemmas';
-import { add, ensure, ranked, readFrequencies } from './sources';
+import { add, ensure, ranked, readFormTable, readFrequencies } from './sources';
 
 /** What keeps a pair's pack under 3 MB. */
 const MOST = {
@@ -182,6 +182,12 @@ function nativeTables(lemmas: Lemma[]): Pick<Compiled, 'bySense' | 'byEnglish'> 
     return { bySense: table(bySense), byEnglish: table(byEnglish) };
 }
 
+/** The Indonesian form table takes each word back to its root. */
+function rootTable(lang: Language): string {
+    const roots = new Map([...readFormTable(lang)].map(([form, root]) => [tableKey(form, lang), tableKey(root, lang)]));
+    return buildTable([...roots].filter(([form, root]) => form !== root).map(([form, root]) => [form, [[root]]]));
+}
+
 export function compileLanguage(lang: Language, headwords: Headword[]): Compiled {
     const { core, glosses } = loadWritten(lang, loadSenses());
     const inventory = createInventory(lang, headwords, glosses);
@@ -227,6 +233,7 @@ export function compileLanguage(lang: Language, headwords: Headword[]): Compiled
         forms: buildTable([...rows, ...rareRows(attested, rows, endings)]),
         plain: plainTable(rows.keys()),
         endings: buildTable([...endings].map(([ending, inflections]) => [ending, inflections.map(encodeInflection)])),
+        roots: lang === 'id' ? rootTable(lang) : '',
         ...lemmaTables(lang, lemmas),
         ...nativeTables(lang === 'en' ? [] : lemmas),
     };

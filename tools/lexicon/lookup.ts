@@ -17,8 +17,11 @@ if (!lang || !native || lang === native) {
 
 const lexicon = createLexicon(buildPack(lang, native));
 for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-    const words = lexicon.lookUpLine(line);
-    console.log(
-        JSON.stringify(words.map(({ surface, lemma, pos, rank, meaning }) => ({ surface, lemma, pos, rank, meaning }))),
-    );
+    const words = lexicon.lookUpLine(line).map(({ surface, lemma, pos, rank, meaning }) => {
+        const root = lexicon.rootOf({ lemma, pos });
+        return root
+            ? { surface, lemma: root, pos, rank, meaning, headword: lemma }
+            : { surface, lemma, pos, rank, meaning };
+    });
+    console.log(JSON.stringify(words));
 }

@@ -18,6 +18,7 @@ import type { CoreEntry, Gloss } from '@song/core/lexicon/written';
 import { sha256 } from '../hash';
 import { type Compiled, readCompiled } from './compiled';
 import { loadSenses } from './content';
+import { expressionTable } from './expressions';
 import { formsWithHeadwords } from './headword-forms';
 import { createTranslator, type Links, type Translator } from './translate';
 import { loadWritten } from './written';
@@ -116,14 +117,16 @@ function coreTable(pack: Pack, known: Lemmas, core: CoreEntry[], translator: Tra
 export function buildPack(lang: Language, native: Language): Pack {
     const compiled = readCompiled(lang);
     const senses = loadSenses();
-    const { core, glosses } = loadWritten(lang, senses);
+    const { core, glosses, expressions } = loadWritten(lang, senses);
     const translator = createTranslator(lang, native, senses);
     const known = readLemmas(compiled, native);
-    const { credits, forms, plain, endings } = compiled;
+    const { credits, forms, plain, endings, roots } = compiled;
     const vocable = senses.get('la.intj')?.words[native] ?? null;
     const lemmas = lemmaTable(lang, forms, known, glosses, translator);
-    const pack: Pack = { lang, native, version: '', credits, vocable, core: '', forms, plain, endings, lemmas };
+    const tables = { core: '', forms, plain, endings, lemmas, roots, expressions: '' };
+    const pack: Pack = { lang, native, version: '', credits, vocable, ...tables };
     pack.core = coreTable(pack, known, core, translator);
     pack.forms = formsWithHeadwords({ ...pack, core: '' }, glosses);
+    pack.expressions = expressionTable(pack, expressions, translator);
     return { ...pack, version: sha256(Object.values(pack).join('\n')).slice(0, 12) };
 }

@@ -11,10 +11,12 @@ import { CONTENT_FOLDER } from './content';
 
 export const compiledSchema = z.object({
     credits: z.array(creditSchema),
-    /** These three pass into a pack as they are. */
+    /** These four pass into a pack as they are. */
     forms: z.string(),
     plain: z.string(),
     endings: z.string(),
+    /** Only Indonesian has any. */
+    roots: z.string().default(''),
     /** Lemma → an entry with its English meaning, then its WordNet sense. */
     lemmas: z.string(),
     /** By native language, one line for each entry of `lemmas`: its direct translation, or nothing. */

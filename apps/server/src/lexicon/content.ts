@@ -30,6 +30,10 @@ export function meaningsFile(lang: Language): string {
     return `lexicon/meanings/${lang}.txt`;
 }
 
+export function expressionsFile(lang: Language): string {
+    return `lexicon/expressions/${lang}.txt`;
+}
+
 export function songSlugs(folder = CONTENT_FOLDER): string[] {
     return readdirSync(join(folder, 'songs'), { withFileTypes: true })
         .filter((entry) => entry.isDirectory())

@@ -100,6 +100,25 @@ describe('Turkish suffixes', () => {
     });
 });
 
+describe('roots', () => {
+    it.each<[Language, string, (string | null)[]]>([
+        ['tr', 'geliyorum, yazdık, ekmek', ['gel', 'yaz', null]],
+        ['id', 'meninggalkan makanan kereta', ['tinggal', 'makan', null]],
+        ['es', 'cantamos', [null]],
+    ])('%s: %s', (lang, line, roots) => {
+        expect(lexicon(lang).lookUpLine(line).map(lexicon(lang).rootOf)).toEqual(roots);
+    });
+
+    it('leave each headword a card of its own', () => {
+        expect(lemmas('id', 'makan makanan')).toBe('makan makanan');
+    });
+});
+
+it('opens a fixed expression from each of its words, but not across punctuation', () => {
+    expect(lemmas('id', 'Terima kasih')).toBe('terima kasih terima kasih');
+    expect(lemmas('id', 'terima, kasih')).not.toContain('terima kasih terima');
+});
+
 describe('Hungarian', () => {
     it('finds the noun under a possessive', () => {
         expect(lemmas('hu', 'bögrém, tükröd, hegedűm, takaródat')).toBe('bögre tükör hegedű takaró');

@@ -5,12 +5,13 @@ import { headwordsOf, sensePartOfSpeech, type SenseTable } from '@song/core/lexi
 import { type CoreEntry, type Gloss, parseCore, parseMeanings } from '@song/core/lexicon/written';
 import { normalise } from '@song/core/text/fold';
 
-import { coreFile, meaningsFile, readContent } from './content';
+import { coreFile, expressionsFile, meaningsFile, readContent } from './content';
 
 export interface Written {
     core: CoreEntry[];
-    /** Every written lemma, in order of precedence: the core, the meanings file, then the sense table. */
+    /** Every written lemma, in order of precedence: the core, the meanings, the expressions, then the sense table. */
     glosses: Gloss[];
+    expressions: Gloss[];
 }
 
 /** The sense table read backwards. A word's likeliest sense is one it heads, and one with no qualifier. */
@@ -41,9 +42,10 @@ function restoreDots(glosses: Gloss[]): void {
 export function loadWritten(lang: Language, senses: SenseTable): Written {
     const core = parseCore(readContent(coreFile(lang)), lang).entries;
     const meanings = parseMeanings(readContent(meaningsFile(lang)), lang).entries;
-    const glosses = [...core, ...meanings, ...glossesFromSenses(lang, senses)];
+    const expressions = parseMeanings(readContent(expressionsFile(lang)), lang).entries;
+    const glosses = [...core, ...meanings, ...expressions, ...glossesFromSenses(lang, senses)];
     if (lang === 'ru') {
         restoreDots(glosses);
     }
-    return { core, glosses };
+    return { core, glosses, expressions };
 }

@@ -2,35 +2,19 @@
 import { foldForm, normalise } from '../text/fold';
 import { tokenise } from '../text/tokenise';
 import { type Candidate, chooseReadings } from './context';
-import { type Grammar, grammarOf } from './grammar';
+import { grammarOf } from './grammar';
+import { joinExpressions, joinSeparableVerbs } from './joined';
 import { type Pack, tableKey } from './pack';
 import { contractedReadings, readingsOf } from './readings';
 import { rarity, withRelatedMeaning } from './related';
-import { entriesAt, entryAs, listedReadings, type Reading } from './tables';
+import { rootOf } from './roots';
+import { entriesAt, listedReadings, type Reading } from './tables';
 import type { Entry, Lexicon, Word } from './types';
 
 const MOST_REMEMBERED = 20_000;
 const APOSTROPHE = /['‘’]/;
 const CLAUSE_BREAK = /[,;:.!?…()–—¿¡]/;
 const SENTENCE_BREAK = /[:.!?…("“„«¿¡–—]/;
-
-/** `rufe … an` opens anrufen from either word: a particle that ends its clause joins the verb before it. */
-function joinSeparableVerbs(pack: Pack, grammar: Grammar, words: Candidate[], entries: Entry[]): void {
-    let verb = -1;
-    words.forEach(({ form, opensClause }, index) => {
-        verb = opensClause ? -1 : verb;
-        const closes =
-            (words[index + 1]?.opensClause ?? true) || ['CCONJ', 'SCONJ', 'ADP'].includes(entries[index + 1].pos);
-        if (verb >= 0 && closes && grammar.particles.has(form)) {
-            const joined = entryAs(entriesAt(pack, form + entries[verb].lemma), 'VERB');
-            if (joined?.meaning) {
-                entries[verb] = entries[index] = joined;
-            }
-        } else if (entries[index].pos === 'VERB') {
-            verb = index;
-        }
-    });
-}
 
 export function createLexicon(pack: Pack): Lexicon {
     const { lang, native } = pack;
@@ -90,6 +74,7 @@ export function createLexicon(pack: Pack): Lexicon {
         if (grammar.particles.size > 0) {
             joinSeparableVerbs(pack, grammar, words, entries);
         }
+        joinExpressions(pack, words, entries);
         return tokens.map(({ surface, offset }, index) => {
             const { lemma, pos, rank, meaning, meaningKind } = explain(entries[index]);
             return { surface, offset, lemma, pos, rank, meaning, meaningKind };
@@ -103,5 +88,5 @@ export function createLexicon(pack: Pack): Lexicon {
         return entry ? withRelatedMeaning(pack, grammar, entry) : null;
     }
 
-    return { lang, native, lookUpLine, lookUpLemma };
+    return { lang, native, lookUpLine, lookUpLemma, rootOf: (entry) => rootOf(pack, entry) };
 }

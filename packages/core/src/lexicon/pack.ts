@@ -14,8 +14,10 @@ import type { Entry } from './types';
  * plain:   form without accents → form
  * endings: ending → weight, part of speech, edit to its lemma (for forms that no table lists)
  * lemmas:  lemma → entry
+ * roots:   derived word → its root
+ * expressions: first form → entry, the other forms
  */
-const TABLES = ['core', 'forms', 'plain', 'endings', 'lemmas'] as const;
+const TABLES = ['core', 'forms', 'plain', 'endings', 'lemmas', 'roots', 'expressions'] as const;
 const KINDS = meaningKindSchema.options;
 const FIRST_LETTER = 'a'.charCodeAt(0);
 
@@ -44,8 +46,8 @@ export function tableKey(text: string, lang: Language): string {
     return lang === 'ru' ? form.replace(/ё/g, 'е') : form;
 }
 
-export function encodePack({ core, forms, plain, endings, lemmas, ...header }: Pack): string {
-    const tables = [core, forms, plain, endings, lemmas];
+export function encodePack({ core, forms, plain, endings, lemmas, roots, expressions, ...header }: Pack): string {
+    const tables = [core, forms, plain, endings, lemmas, roots, expressions];
     return `${JSON.stringify({ ...header, lengths: tables.map((table) => table.length) })}\n${tables.join('')}`;
 }
 
@@ -53,11 +55,13 @@ export function encodePack({ core, forms, plain, endings, lemmas, ...header }: P
 export function decodePack(text: string): Pack {
     let at = text.indexOf('\n') + 1;
     const { lengths, ...header } = headerSchema.parse(JSON.parse(text.slice(0, at)));
-    const [core, forms, plain, endings, lemmas] = lengths.map((length) => text.slice(at, (at += length)));
+    const [core, forms, plain, endings, lemmas, roots, expressions] = lengths.map((length) =>
+        text.slice(at, (at += length)),
+    );
     if (at !== text.length) {
         throw new Error('The word pack is damaged.');
     }
-    return { ...header, core, forms, plain, endings, lemmas };
+    return { ...header, core, forms, plain, endings, lemmas, roots, expressions };
 }
 
 export function encodePos(pos: PartOfSpeech): string {

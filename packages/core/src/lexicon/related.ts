@@ -3,6 +3,7 @@ import type { Grammar } from './grammar';
 import { swapEndings } from './grammar';
 import { type Pack, tableKey } from './pack';
 import { headwordsOf } from './senses';
+import { findItems } from './sorted-table';
 import { entriesAt, entryAs, listedReadings } from './tables';
 import type { Entry } from './types';
 
@@ -81,7 +82,8 @@ export function withRelatedMeaning(pack: Pack, grammar: Grammar, entry: Entry): 
         return entryAs(meant, entry.pos) ?? meant[0];
     };
     const first = (words: string[]) => words.reduce<Entry | undefined>((found, word) => found ?? find(word), undefined);
-    const sources = [key, ...swapEndings(key, grammar.derivations, SHORTEST_PART)];
+    const roots = findItems(pack.roots, key).map(([root]) => root);
+    const sources = [key, ...swapEndings(key, grammar.derivations, SHORTEST_PART), ...roots];
     // A participle that is listed as an adjective is also a form of its verb.
     const source =
         first(sources) ??

@@ -1,6 +1,7 @@
 // Keeps the Turkish suffixes that make a new word, which the tables strip as if they were endings.
 import type { Pack } from './pack';
 import { withCompoundMeaning } from './related';
+import { TURKISH_INFINITIVE } from './roots';
 import { findItems } from './sorted-table';
 import { bareEntry, entriesAt, listedReadings, type Reading } from './tables';
 import type { Entry } from './types';
@@ -9,7 +10,6 @@ const SHORTEST_STEM = 2;
 /** -sız "without", -lık "-ness" and -lı "with". In `özlüyor` the vowel belongs to the tense. */
 const SUFFIX = /s[ıiuü]z|l[ıiuü][kğ]|l[ıiuü](?!yor)/g;
 const ENDS_IN_SUFFIX = new RegExp(`(${SUFFIX.source})$`);
-const INFINITIVE = /m[ae]k$/;
 /** The headwords that say what -sız and -lı mean. */
 const WITHOUT = 'olmadan';
 const WITH = 'ile';
@@ -38,7 +38,7 @@ function fromParts(pack: Pack, stem: string, suffix: string): Entry | undefined 
 /** Where the likeliest reading has lost a suffix, the longest word that keeps it is read instead. */
 export function withSuffixKept(pack: Pack, form: string, readings: Reading[]): Reading[] {
     const { lemma, pos, meaning } = readings[0].entry;
-    const covered = meaning === null ? 0 : (pos === 'VERB' ? lemma.replace(INFINITIVE, '') : lemma).length;
+    const covered = meaning === null ? 0 : (pos === 'VERB' ? lemma.replace(TURKISH_INFINITIVE, '') : lemma).length;
     const lost = [...form.matchAll(SUFFIX)].filter(({ index }) => index >= Math.max(SHORTEST_STEM, covered));
     const kept = meaning !== null && ENDS_IN_SUFFIX.test(lemma);
     if ((lost.length === 0 && !kept) || findItems(pack.core, form).length > 0) {

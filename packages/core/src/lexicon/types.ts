@@ -24,4 +24,6 @@ export interface Lexicon {
     lookUpLine(line: string): Word[];
     /** The entry of a headword, or null if the pack lacks it. */
     lookUpLemma(lemma: string): Entry | null;
+    /** A Turkish verb's stem, or the root of a derived Indonesian word; otherwise null. */
+    rootOf(entry: Pick<Entry, 'lemma' | 'pos'>): string | null;
 }

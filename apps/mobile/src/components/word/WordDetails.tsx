@@ -1,5 +1,6 @@
 // What the Word sheet shows: the headword, its meaning, its line and the five ratings.
 import { variantOf } from '@song/core/language';
+import { hasRoots } from '@song/core/lexicon/roots';
 import type { Rating, VocabItem } from '@song/core/records/schema';
 import { foldForm } from '@song/core/text/fold';
 import type { Span } from '@song/core/timeline/span';
@@ -15,6 +16,7 @@ import { Meaning } from '@/components/word/Meaning';
 import { PartOfSpeechLabel } from '@/components/word/PartOfSpeechLabel';
 import { QuotedLine } from '@/components/word/QuotedLine';
 import { RATING_NAMES, RatingRow } from '@/components/word/RatingRow';
+import { Root } from '@/components/word/Root';
 import { useKeys } from '@/hooks/use-keys';
 import { playClip } from '@/services/audio/clips';
 import { pronounce, stopSpeaking } from '@/services/audio/pronounce';
@@ -149,6 +151,7 @@ export function WordDetails({ subject, active, toastAbove, onClose, ref }: WordD
                                         ? ''
                                         : `sung as “${sungForm}”`}
                                 </Text>
+                                {hasRoots(lang) && <Root item={item} />}
                             </View>
                         </View>
                         <IconButton name="speaker" color="link" label="Pronounce" className="bg-card" onPress={speak} />

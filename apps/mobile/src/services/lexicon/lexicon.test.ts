@@ -22,7 +22,15 @@ vi.mock('expo/fetch', () => ({
 
 function publish(version: string, meaning: string): void {
     const entry = encodeEntry('sol', { lemma: 'sol', pos: 'NOUN', rank: 1, meaning, meaningKind: 'exact' });
-    const tables = { core: '', forms: '', plain: '', endings: '', lemmas: buildTable([['sol', [entry]]]) };
+    const tables = {
+        core: '',
+        forms: '',
+        plain: '',
+        endings: '',
+        roots: '',
+        expressions: '',
+        lemmas: buildTable([['sol', [entry]]]),
+    };
     server.version = version;
     server.pack = encodePack({ lang: 'es', native: 'en', version, credits: [], vocable: null, ...tables });
 }

@@ -1,0 +1,40 @@
+// Words that open as one entry: the parts of a separable verb, and the words of a fixed expression.
+import type { Candidate } from './context';
+import type { Grammar } from './grammar';
+import { decodeEntry, type Pack } from './pack';
+import { findItems } from './sorted-table';
+import { entriesAt, entryAs } from './tables';
+import type { Entry } from './types';
+
+/** `rufe … an` opens anrufen from either word: a particle that ends its clause joins the verb before it. */
+export function joinSeparableVerbs(pack: Pack, grammar: Grammar, words: Candidate[], entries: Entry[]): void {
+    let verb = -1;
+    words.forEach(({ form, opensClause }, index) => {
+        verb = opensClause ? -1 : verb;
+        const closes =
+            (words[index + 1]?.opensClause ?? true) || ['CCONJ', 'SCONJ', 'ADP'].includes(entries[index + 1].pos);
+        if (verb >= 0 && closes && grammar.particles.has(form)) {
+            const joined = entryAs(entriesAt(pack, form + entries[verb].lemma), 'VERB');
+            if (joined?.meaning) {
+                entries[verb] = entries[index] = joined;
+            }
+        } else if (entries[index].pos === 'VERB') {
+            verb = index;
+        }
+    });
+}
+
+/** `de ce` opens "why" from either word. The longest expression wins, and none crosses punctuation. */
+export function joinExpressions(pack: Pack, words: Candidate[], entries: Entry[]): void {
+    for (let first = 0; first < words.length - 1; first++) {
+        for (const item of findItems(pack.expressions, words[first].form)) {
+            const rest = item[3].split(' ');
+            const run = words.slice(first + 1, first + 1 + rest.length);
+            if (rest.every((form, at) => run[at]?.form === form && !run[at].opensClause)) {
+                entries.fill(decodeEntry(words[first].form, item), first, first + 1 + rest.length);
+                first += rest.length;
+                break;
+            }
+        }
+    }
+}
