@@ -2,7 +2,7 @@
 import { type Language, splitVariant, type Variant } from '@song/core/language';
 import { levelOfSentences } from '@song/core/lexicon/level';
 import { decodeEntry, tableKey } from '@song/core/lexicon/pack';
-import { findItems } from '@song/core/lexicon/sorted-table';
+import { findItems, type Table } from '@song/core/lexicon/sorted-table';
 import type { Level } from '@song/core/song/schema';
 import { parseSongFile, parseSongInfo } from '@song/core/song/song-file';
 
@@ -10,7 +10,7 @@ import { readCompiled } from '../../apps/server/src/lexicon/compiled';
 import { readContent, songSlugs } from '../../apps/server/src/lexicon/content';
 
 /** An expression is as rare as its rarest word. */
-function rankOf(lemma: string, lemmas: string, lang: Language): number | null {
+function rankOf(lemma: string, lemmas: Table, lang: Language): number | null {
     const ranks = tableKey(lemma, lang)
         .split(/[ '-]/)
         .flatMap((key) => findItems(lemmas, key).slice(0, 1).map((item) => decodeEntry(key, item).rank ?? []))

@@ -2,11 +2,11 @@
 import { type Language, LANGUAGES } from '@song/core/language';
 import { LEXICON_CREDITS } from '@song/core/lexicon/credits';
 import { applyEdit, editBetween, encodeEntry, encodeInflection, tableKey } from '@song/core/lexicon/pack';
-import { buildTable, type Item } from '@song/core/lexicon/sorted-table';
+import { writeTable, type Item } from '@song/core/lexicon/sorted-table';
 import type { CoreEntry } from '@song/core/lexicon/written';
 import { withoutAccents } from '@song/core/text/fold';
 
-import type { Compiled } from '../../apps/server/src/lexicon/compiled';
+import type { CompiledFile } from '../../apps/server/src/lexicon/compiled';
 import { loadSenses } from '../../apps/server/src/lexicon/content';
 import { englishKey } from '../../apps/server/src/lexicon/translate';
 import { loadWritten } from '../../apps/server/src/lexicon/written';
@@ -113,10 +113,10 @@ function plainTable(forms: Iterable<string>): string {
             plain.set(key, [[form]]);
         }
     }
-    return buildTable(plain);
+    return writeTable(plain);
 }
 
-function lemmaTables(lang: Language, lemmas: Lemma[]): Pick<Compiled, 'lemmas' | 'direct'> {
+function lemmaTables(lang: Language, lemmas: Lemma[]): Pick<CompiledFile, 'lemmas' | 'direct'> {
     const sums = new Map<string, number>();
     lemmas
         .filter(({ pos, frequency }) => pos !== 'PROPN' && frequency > 1e-9)
@@ -144,7 +144,7 @@ function lemmaTables(lang: Language, lemmas: Lemma[]): Pick<Compiled, 'lemmas' |
             .join('\n');
     const columns = LANGUAGES.filter((native) => native !== lang).map((native) => [native, column(native)]);
     return {
-        lemmas: buildTable(rows.map(([key, row]) => [key, row.map(item)])),
+        lemmas: writeTable(rows.map(([key, row]) => [key, row.map(item)])),
         direct: Object.fromEntries(columns.filter(([, text]) => text.trim() !== '')),
     };
 }
@@ -154,7 +154,7 @@ function senseKey(sense?: string): string {
 }
 
 /** For each sense and each English word, the commonest word that chiefly means it. */
-function nativeTables(lemmas: Lemma[]): Pick<Compiled, 'bySense' | 'byEnglish'> {
+function nativeTables(lemmas: Lemma[]): Pick<CompiledFile, 'bySense' | 'byEnglish'> {
     const bySense = new Map<string, Map<string, number>>();
     const byEnglish = new Map<string, Map<string, number>>();
     for (const { text, pos, frequency, headword } of lemmas.slice(0, 30_000)) {
@@ -178,17 +178,17 @@ function nativeTables(lemmas: Lemma[]): Pick<Compiled, 'bySense' | 'byEnglish'> 
         );
     }
     const table = (votes: typeof bySense) =>
-        buildTable([...votes].map(([key, words]) => [key, [[ranked(words)[0][0]]]]));
+        writeTable([...votes].map(([key, words]) => [key, [[ranked(words)[0][0]]]]));
     return { bySense: table(bySense), byEnglish: table(byEnglish) };
 }
 
 /** The Indonesian form table takes each word back to its root. */
 function rootTable(lang: Language): string {
     const roots = new Map([...readFormTable(lang)].map(([form, root]) => [tableKey(form, lang), tableKey(root, lang)]));
-    return buildTable([...roots].filter(([form, root]) => form !== root).map(([form, root]) => [form, [[root]]]));
+    return writeTable([...roots].filter(([form, root]) => form !== root).map(([form, root]) => [form, [[root]]]));
 }
 
-export function compileLanguage(lang: Language, headwords: Headword[]): Compiled {
+export function compileLanguage(lang: Language, headwords: Headword[]): CompiledFile {
     const { core, glosses } = loadWritten(lang, loadSenses());
     const inventory = createInventory(lang, headwords, glosses);
     const counted = readFrequencies(lang, 1.5 * MOST.forms);
@@ -230,9 +230,9 @@ export function compileLanguage(lang: Language, headwords: Headword[]): Compiled
     const rows = formRows(forms, new Set(lemmas));
     return {
         credits: LEXICON_CREDITS,
-        forms: buildTable([...rows, ...rareRows(attested, rows, endings)]),
+        forms: writeTable([...rows, ...rareRows(attested, rows, endings)]),
         plain: plainTable(rows.keys()),
-        endings: buildTable([...endings].map(([ending, inflections]) => [ending, inflections.map(encodeInflection)])),
+        endings: writeTable([...endings].map(([ending, inflections]) => [ending, inflections.map(encodeInflection)])),
         roots: lang === 'id' ? rootTable(lang) : '',
         ...lemmaTables(lang, lemmas),
         ...nativeTables(lang === 'en' ? [] : lemmas),

@@ -5,12 +5,13 @@ import {
     decodeEntry,
     decodeInflection,
     encodeEntry,
+    encodePack,
     encodeWeight,
     type Pack,
     tableKey,
 } from '@song/core/lexicon/pack';
 import { rarity } from '@song/core/lexicon/related';
-import { buildTable, findItems, type Item, readTable } from '@song/core/lexicon/sorted-table';
+import { buildTable, findItems, type Item, readTable, type Table } from '@song/core/lexicon/sorted-table';
 import { broadClass, entriesAt, listedReadings, type Reading } from '@song/core/lexicon/tables';
 import type { Entry } from '@song/core/lexicon/types';
 import type { CoreEntry, Gloss } from '@song/core/lexicon/written';
@@ -30,6 +31,7 @@ const UNWRITTEN_READING = 0.15;
 const COMMON_RANK = 8000;
 /** A derived word is rarer than its stem, by an unknown amount. */
 const COMMONEST_UNCOUNTED = 3000;
+const NOT_YET = buildTable([]);
 const OPEN_CLASSES = ['NOUN', 'VERB', 'ADJ'];
 
 type Lemmas = Map<string, (Entry & Links)[]>;
@@ -58,13 +60,13 @@ function writtenEntry(gloss: Gloss, known: (Entry & Links)[], translator: Transl
 }
 
 /** The uses of a headword that the compiled data lacks were counted under the lemma that it took it for. */
-function countedRank(forms: string, known: Lemmas, key: string): number | null {
+function countedRank(forms: Table, known: Lemmas, key: string): number | null {
     const [inflection] = findItems(forms, key).map(decodeInflection);
     const rank = inflection && known.get(applyEdit(key, inflection))?.[0].rank;
     return rank ? Math.max(rank, COMMONEST_UNCOUNTED) : null;
 }
 
-function lemmaTable(lang: Language, forms: string, known: Lemmas, glosses: Gloss[], translator: Translator): string {
+function lemmaTable(lang: Language, forms: Table, known: Lemmas, glosses: Gloss[], translator: Translator): Table {
     const rows = new Map<string, Entry[]>();
     for (const gloss of glosses) {
         const key = tableKey(gloss.lemma, lang);
@@ -82,7 +84,7 @@ function lemmaTable(lang: Language, forms: string, known: Lemmas, glosses: Gloss
     return buildTable([...rows].map(([key, entries]) => [key, entries.map((entry) => encodeEntry(key, entry))]));
 }
 
-function coreTable(pack: Pack, known: Lemmas, core: CoreEntry[], translator: Translator): string {
+function coreTable(pack: Pack, known: Lemmas, core: CoreEntry[], translator: Translator): Table {
     const rows = new Map<string, Reading[]>();
     for (const gloss of core) {
         const entry = writtenEntry(gloss, known.get(tableKey(gloss.lemma, pack.lang)) ?? [], translator);
@@ -123,10 +125,10 @@ export function buildPack(lang: Language, native: Language): Pack {
     const { credits, forms, plain, endings, roots } = compiled;
     const vocable = senses.get('la.intj')?.words[native] ?? null;
     const lemmas = lemmaTable(lang, forms, known, glosses, translator);
-    const tables = { core: '', forms, plain, endings, lemmas, roots, expressions: '' };
+    const tables = { core: NOT_YET, forms, plain, endings, lemmas, roots, expressions: NOT_YET };
     const pack: Pack = { lang, native, version: '', credits, vocable, ...tables };
     pack.core = coreTable(pack, known, core, translator);
-    pack.forms = formsWithHeadwords({ ...pack, core: '' }, glosses);
+    pack.forms = formsWithHeadwords({ ...pack, core: NOT_YET }, glosses);
     pack.expressions = expressionTable(pack, expressions, translator);
-    return { ...pack, version: sha256(Object.values(pack).join('\n')).slice(0, 12) };
+    return { ...pack, version: sha256(encodePack(pack)).slice(0, 12) };
 }

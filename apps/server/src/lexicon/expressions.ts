@@ -1,14 +1,14 @@
 // Builds a pack's table of fixed expressions.
 import { createLexicon } from '@song/core/lexicon/create-lexicon';
 import { encodeEntry, type Pack } from '@song/core/lexicon/pack';
-import { buildTable, type Item } from '@song/core/lexicon/sorted-table';
+import { buildTable, type Item, type Table } from '@song/core/lexicon/sorted-table';
 import type { Gloss } from '@song/core/lexicon/written';
 import { foldForm } from '@song/core/text/fold';
 
 import type { Translator } from './translate';
 
 /** Takes a pack that is whole but for this table, and splits each expression as that pack splits a line. */
-export function expressionTable(pack: Pack, expressions: Gloss[], translator: Translator): string {
+export function expressionTable(pack: Pack, expressions: Gloss[], translator: Translator): Table {
     const lexicon = createLexicon(pack);
     const runs = expressions.map((gloss) => ({ gloss, words: lexicon.lookUpLine(gloss.lemma) }));
     const rows = new Map<string, Item[]>();

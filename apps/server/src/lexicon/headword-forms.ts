@@ -1,7 +1,7 @@
 // Makes every written headword open as itself, whatever lemma the compiled form table gives it.
 import type { Language } from '@song/core/language';
 import { editBetween, encodeInflection, type Pack, tableKey } from '@song/core/lexicon/pack';
-import { type Item, replaceRows } from '@song/core/lexicon/sorted-table';
+import { type Item, replaceRows, type Table } from '@song/core/lexicon/sorted-table';
 import { broadClass, entriesAt, listedReadings, type Reading } from '@song/core/lexicon/tables';
 import type { Entry } from '@song/core/lexicon/types';
 import type { Gloss } from '@song/core/lexicon/written';
@@ -41,7 +41,7 @@ function reweighed(pack: Pack, key: string, isWritten: (entry: Entry) => boolean
 }
 
 /** Takes a pack that has its lemmas and no core yet, and gives its form table. */
-export function formsWithHeadwords(pack: Pack, glosses: Gloss[]): string {
+export function formsWithHeadwords(pack: Pack, glosses: Gloss[]): Table {
     const keyOf = ({ lemma }: Pick<Entry, 'lemma'>) => tableKey(lemma, pack.lang);
     const written = new Set(glosses.map((gloss) => classKey(keyOf(gloss), gloss)));
     const isWritten = (entry: Entry) => entry.meaning !== null && written.has(classKey(keyOf(entry), entry));

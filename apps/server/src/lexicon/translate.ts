@@ -2,7 +2,7 @@
 import type { Language } from '@song/core/language';
 import { encodePos } from '@song/core/lexicon/pack';
 import { headwordsOf, isSenseId, type SenseTable } from '@song/core/lexicon/senses';
-import { findItems } from '@song/core/lexicon/sorted-table';
+import { findItems, type Table } from '@song/core/lexicon/sorted-table';
 import { broadClass } from '@song/core/lexicon/tables';
 import type { Entry } from '@song/core/lexicon/types';
 import type { Gloss } from '@song/core/lexicon/written';
@@ -62,7 +62,7 @@ function writtenByEnglish(native: Language, senses: SenseTable): Map<string, str
 export function createTranslator(lang: Language, native: Language, senses: SenseTable): Translator {
     const tables = native === 'en' ? null : readCompiled(native);
     const byEnglish = native === 'en' ? null : writtenByEnglish(native, senses);
-    const find = (table: string | undefined, key: string): string | undefined => findItems(table ?? '', key)[0]?.[0];
+    const find = (table: Table | undefined, key: string): string | undefined => table && findItems(table, key)[0]?.[0];
 
     function pivot(pos: PartOfSpeech, english: string): string | undefined {
         const keys = headwordsOf(english).map((word) => englishKey(pos, word));

@@ -5,7 +5,7 @@ import { type Language, languageSchema } from '../language';
 import { type MeaningKind, meaningKindSchema, type PartOfSpeech, PARTS_OF_SPEECH } from '../song/schema';
 import { foldForm } from '../text/fold';
 import { creditSchema } from './credits';
-import type { Item } from './sorted-table';
+import { type Item, openTable, type Table } from './sorted-table';
 import type { Entry } from './types';
 
 /**
@@ -38,7 +38,7 @@ export const packInfoSchema = z.object({
 });
 
 export type PackInfo = z.infer<typeof packInfoSchema>;
-export type Pack = Omit<z.infer<typeof headerSchema>, 'lengths'> & Record<(typeof TABLES)[number], string>;
+export type Pack = Omit<z.infer<typeof headerSchema>, 'lengths'> & Record<(typeof TABLES)[number], Table>;
 
 /** The key of a word in every table but `core`. Russian is mostly written without the dots on ё. */
 export function tableKey(text: string, lang: Language): string {
@@ -47,7 +47,7 @@ export function tableKey(text: string, lang: Language): string {
 }
 
 export function encodePack({ core, forms, plain, endings, lemmas, roots, expressions, ...header }: Pack): string {
-    const tables = [core, forms, plain, endings, lemmas, roots, expressions];
+    const tables = [core, forms, plain, endings, lemmas, roots, expressions].map(({ text }) => text);
     return `${JSON.stringify({ ...header, lengths: tables.map((table) => table.length) })}\n${tables.join('')}`;
 }
 
@@ -56,7 +56,7 @@ export function decodePack(text: string): Pack {
     let at = text.indexOf('\n') + 1;
     const { lengths, ...header } = headerSchema.parse(JSON.parse(text.slice(0, at)));
     const [core, forms, plain, endings, lemmas, roots, expressions] = lengths.map((length) =>
-        text.slice(at, (at += length)),
+        openTable(text.slice(at, (at += length))),
     );
     if (at !== text.length) {
         throw new Error('The word pack is damaged.');

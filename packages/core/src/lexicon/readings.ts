@@ -2,7 +2,7 @@
 import type { PartOfSpeech } from '../song/schema';
 import { withoutAccents } from '../text/fold';
 import { type Grammar, hostsOf, swapEndings } from './grammar';
-import { applyEdit, decodeInflection, type Pack, tableKey } from './pack';
+import { applyEdit, decodeInflection, type Inflection, type Pack, tableKey } from './pack';
 import { rarity, splitCompound, withCompoundMeaning } from './related';
 import { findItems } from './sorted-table';
 import { withSuffixKept } from './suffixed';
@@ -98,34 +98,41 @@ interface Guess {
 
 /** What forms with this ending usually come from, likeliest first. */
 function guessByEnding(pack: Pack, key: string): Guess[] {
-    const guesses: Guess[] = [];
+    const guesses: Inflection[] = [];
     let trust = 1;
     for (let length = Math.min(LONGEST_ENDING, key.length - 1); length > 0 && trust > LEAST_TRUST; length--) {
         const inflections = findItems(pack.endings, key.slice(-length)).map(decodeInflection);
         for (const inflection of inflections.filter(({ cut }) => key.length - cut >= SHORTEST_STEM)) {
-            const lemma = applyEdit(key, inflection);
-            const { pos, weight } = inflection;
-            const same = guesses.find((guess) => guess.pos === pos && guess.lemma === lemma);
+            const { cut, add, pos, weight } = inflection;
+            const same = guesses.find((guess) => guess.cut === cut && guess.pos === pos && guess.add === add);
             if (same) {
                 same.weight += trust * weight;
             } else {
-                guesses.push({ lemma, pos, weight: trust * weight });
+                guesses.push({ cut, add, pos, weight: trust * weight });
             }
         }
         trust *= inflections.length > 0 ? BACK_OFF : 1;
     }
-    return guesses.sort((a, b) => b.weight - a.weight).slice(0, MOST_GUESSES);
+    return guesses
+        .sort((a, b) => b.weight - a.weight)
+        .slice(0, MOST_GUESSES)
+        .map((guess) => ({ lemma: applyEdit(key, guess), pos: guess.pos, weight: guess.weight }));
 }
 
 /** The guesses that the pack has, as they are or else with other accents. */
 function confirmed(pack: Pack, guesses: Guess[]): Reading[] {
     const found = (some: Guess[], find: (guess: Guess) => Entry | undefined) =>
-        some.flatMap((guess) => {
-            const entry = find(guess);
-            return entry
-                ? [{ entry, weight: ((entry.meaning ? 1 : 0.2) * guess.weight ** 0.75) / rarity(entry) ** 0.4 }]
-                : [];
-        });
+        some
+            .map((guess) => {
+                const entry = find(guess);
+                return (
+                    entry && {
+                        entry,
+                        weight: ((entry.meaning ? 1 : 0.2) * guess.weight ** 0.75) / rarity(entry) ** 0.4,
+                    }
+                );
+            })
+            .filter((reading) => reading !== undefined);
     const exact = found(guesses, ({ lemma, pos }) => entryAs(entriesAt(pack, lemma), pos));
     const likeliest = isMeant(exact) ? [] : guesses.slice(0, MOST_GUESSES / 2);
     const readings = [...exact, ...found(likeliest, ({ lemma, pos }) => reaccented(pack, lemma, pos))];

@@ -1,7 +1,12 @@
-// A table kept as one sorted string and searched in place, so that opening a pack parses nothing.
+// A table kept as one sorted string and searched in place, so that opening a pack only finds where its rows start.
 // A row is a key and its items, split by tabs; an item is fields split by bars.
 
 export type Item = (string | number)[];
+
+export interface Table {
+    text: string;
+    starts: number[];
+}
 
 const [TAB, NEWLINE, BAR] = ['\t', '\n', '|'].map((separator) => separator.charCodeAt(0));
 
@@ -9,21 +14,33 @@ function clean(field: string | number): string {
     return String(field).replace(/[\t\n|]/g, ' ');
 }
 
-export function buildTable(rows: Iterable<[key: string, items: Item[]]>): string {
+export function writeTable(rows: Iterable<[key: string, items: Item[]]>): string {
     return [...rows]
         .map(([key, items]) => `${clean(key)}\t${items.map((item) => item.map(clean).join('|')).join('\t')}\n`)
         .sort()
         .join('');
 }
 
+export function openTable(text: string): Table {
+    const starts: number[] = [];
+    for (let start = 0; start < text.length; start = text.indexOf('\n', start) + 1 || text.length) {
+        starts.push(start);
+    }
+    return { text, starts };
+}
+
+export function buildTable(rows: Iterable<[key: string, items: Item[]]>): Table {
+    return openTable(writeTable(rows));
+}
+
 /** Reads the items that start at `start`, up to the end of their row. */
-function readItems(table: string, start: number): string[][] {
+function readItems(text: string, start: number): string[][] {
     const items: string[][] = [];
     let item: string[] = [];
-    for (let from = start, at = start; at < table.length; at++) {
-        const code = table.charCodeAt(at);
+    for (let from = start, at = start; at < text.length; at++) {
+        const code = text.charCodeAt(at);
         if (code === BAR || code <= NEWLINE) {
-            item.push(table.slice(from, at));
+            item.push(text.slice(from, at));
             from = at + 1;
         }
         if (code <= NEWLINE) {
@@ -37,53 +54,55 @@ function readItems(table: string, start: number): string[][] {
     return items;
 }
 
-/** A binary search over characters: it lands inside a row, and steps back to that row's start. */
-function findRow(table: string, key: string): number {
+/** A binary search, which skips the letters that the key shares with the rows at both of its bounds. */
+function findRow({ text, starts }: Table, key: string): number {
     let low = 0;
-    let high = table.length;
+    let high = starts.length;
+    let sharedLow = 0;
+    let sharedHigh = 0;
     while (low < high) {
         const middle = (low + high) >> 1;
-        let start = middle;
-        while (start > 0 && table.charCodeAt(start - 1) !== NEWLINE) {
-            start--;
+        const start = starts[middle];
+        let at = Math.min(sharedLow, sharedHigh);
+        let order = 0;
+        for (; at <= key.length && order === 0; at++) {
+            order = (at < key.length ? key.charCodeAt(at) : TAB) - text.charCodeAt(start + at);
         }
-        let at = 0;
-        while (at < key.length && key.charCodeAt(at) === table.charCodeAt(start + at)) {
-            at++;
-        }
-        const order = (at < key.length ? key.charCodeAt(at) : TAB) - table.charCodeAt(start + at);
         if (order === 0) {
             return start;
         }
         if (order < 0) {
-            high = start;
+            high = middle;
+            sharedHigh = at - 1;
         } else {
             low = middle + 1;
+            sharedLow = at - 1;
         }
     }
     return -1;
 }
 
-export function findItems(table: string, key: string): string[][] {
+export function findItems(table: Table, key: string): string[][] {
     const start = findRow(table, key);
-    return start < 0 ? [] : readItems(table, start + key.length + 1);
+    return start < 0 ? [] : readItems(table.text, start + key.length + 1);
 }
 
 /** Gives some rows new items. A key that the table lacks is ignored. */
-export function replaceRows(table: string, rows: Iterable<[key: string, items: Item[]]>): string {
+export function replaceRows(table: Table, rows: Iterable<[key: string, items: Item[]]>): Table {
+    const { text } = table;
     const found = [...rows].map((row) => ({ row, start: findRow(table, row[0]) })).filter(({ start }) => start >= 0);
     const parts: string[] = [];
     let from = 0;
     for (const { row, start } of found.sort((a, b) => a.start - b.start)) {
-        parts.push(table.slice(from, start), buildTable([row]));
-        from = table.indexOf('\n', start) + 1;
+        parts.push(text.slice(from, start), writeTable([row]));
+        from = text.indexOf('\n', start) + 1;
     }
-    return [...parts, table.slice(from)].join('');
+    return openTable([...parts, text.slice(from)].join(''));
 }
 
-export function* readTable(table: string): Generator<[key: string, items: string[][]]> {
-    for (let start = 0; start < table.length; start = table.indexOf('\n', start) + 1 || table.length) {
-        const tab = table.indexOf('\t', start);
-        yield [table.slice(start, tab), readItems(table, tab + 1)];
+export function* readTable({ text, starts }: Table): Generator<[key: string, items: string[][]]> {
+    for (const start of starts) {
+        const tab = text.indexOf('\t', start);
+        yield [text.slice(start, tab), readItems(text, tab + 1)];
     }
 }

@@ -22,13 +22,14 @@ vi.mock('expo/fetch', () => ({
 
 function publish(version: string, meaning: string): void {
     const entry = encodeEntry('sol', { lemma: 'sol', pos: 'NOUN', rank: 1, meaning, meaningKind: 'exact' });
+    const none = buildTable([]);
     const tables = {
-        core: '',
-        forms: '',
-        plain: '',
-        endings: '',
-        roots: '',
-        expressions: '',
+        core: none,
+        forms: none,
+        plain: none,
+        endings: none,
+        roots: none,
+        expressions: none,
         lemmas: buildTable([['sol', [entry]]]),
     };
     server.version = version;
