@@ -291,13 +291,13 @@ test('the song’s end lists the new words, which can be rated, marked Known tog
     await button(page, 'Play from line 12').click();
     await expect(page.getByText('3 new words heard')).toBeVisible();
     await page.getByRole('group', { name: 'Rate mar' }).getByRole('radio', { name: /^1/ }).click();
-    await expect(button(page, 'Review 1 card')).toBeVisible();
+    await expect(button(page, 'Review 1')).toBeVisible();
     const statuses = async () => Object.fromEntries((await items(page)).map(({ text, status }) => [text, status]));
-    await button(page, 'I know the rest').click();
+    await button(page, 'Know the rest').click();
     await expect.poll(statuses).toEqual({ canta: 'known', el: 'known', mar: '1' });
     await button(page, 'Undo').click();
     await expect.poll(statuses).toEqual({ canta: 'seen', el: 'seen', mar: '1' });
-    await button(page, 'Review 1 card').click();
+    await button(page, 'Review 1').click();
     await expect(page.getByRole('tab', { name: /Review/ })).toHaveAttribute('aria-selected', 'true');
 });
 

@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { undo } from '@/store/library-thunks';
 import { selectDueCount, selectStatus } from '@/store/selectors';
 import { rateWord, rateWords } from '@/store/vocabulary-thunks';
-import { plural } from '@/utils/format';
+import { figure, plural } from '@/utils/format';
 
 const PAGE = 20;
 
@@ -86,11 +86,11 @@ export function EndSheet({ session, onClose }: { session: PlayerSession; onClose
             )}
             <View className="flex-row gap-2.5">
                 {left > 0 ? (
-                    <Button grow kind="secondary" label="I know the rest" onPress={knowTheRest} />
+                    <Button grow kind="secondary" label="Know the rest" onPress={knowTheRest} />
                 ) : (
                     <Button grow kind="secondary" label="Play again" onPress={session.playback.play} />
                 )}
-                <Button grow label={due > 0 ? `Review ${plural(due, 'card')}` : 'Go to Review'} onPress={review} />
+                <Button grow label={due > 0 ? `Review ${figure(due)}` : 'Go to Review'} onPress={review} />
             </View>
         </>
     );

@@ -42,7 +42,7 @@ export function OptionsSheet({ onClose }: { onClose: () => void }) {
                         onChange={(value) => set({ pauseAfterLine: value })}
                     />
                 </Row>
-                <Row label="Lyric delay" detail="If wireless headphones lag behind">
+                <Row label="Lyric delay" detail="For wireless headphones">
                     <Stepper
                         label="lyric delay"
                         value={lyricDelayMs}
@@ -56,9 +56,12 @@ export function OptionsSheet({ onClose }: { onClose: () => void }) {
             </RowGroup>
             <Text variant="caption" tone="muted">
                 Boxed words are not rated yet. The underline thins as a rating rises, and Known words are plain.
-                {Platform.OS === 'web' &&
-                    ' Keys: Space plays, ↑ ↓ change line, ← → skip five seconds, 1–4 and K rate, Escape closes.'}
             </Text>
+            {Platform.OS === 'web' && (
+                <Text variant="caption" tone="muted">
+                    Keys: Space plays, ↑ ↓ change line, ← → skip five seconds, 1–4 and K rate, Escape closes.
+                </Text>
+            )}
         </Sheet>
     );
 }

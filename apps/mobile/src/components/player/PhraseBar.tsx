@@ -29,7 +29,7 @@ export function PhraseBar({ session, selection }: { session: PlayerSession; sele
 
     return (
         <View className="absolute inset-0 justify-between gap-2 bg-page px-4 pb-2 pt-3">
-            <View aria-live="polite" className="shrink gap-0.5">
+            <View aria-live="polite" className="flex-1 justify-center gap-0.5">
                 <Text testID="phrase" variant="title" lang={item.lang} numberOfLines={2}>
                     {item.text}
                 </Text>

@@ -21,9 +21,9 @@ import { Text } from '@/components/ui/Text';
 import { hideToast } from '@/components/ui/Toast';
 import { WordDetails, type WordDetailsHandle } from '@/components/word/WordDetails';
 import { useKnownPercent } from '@/hooks/use-known-percent';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { setPreferences } from '@/store/preference-thunks';
-import { selectPreferences } from '@/store/selectors';
+import { selectPreferences, selectStandings } from '@/store/selectors';
 import { useSignal, useSignalPart } from '@/utils/signal';
 
 interface PartProps {
@@ -56,13 +56,16 @@ function Options() {
 
 function Notices({ session, onRetry }: PartProps & { onRetry: () => void }) {
     const dispatch = useAppDispatch();
+    const store = useAppStore();
     const failed = useSignalPart(session.playback.phase, (phase) => phase === 'failed');
     const hintSeen = useAppSelector((state) => selectPreferences(state).hintSeen);
-    if (!failed && hintSeen) {
+    // A learner with a card needs no hint. It goes at the next visit, so that the lyrics don't jump in this one.
+    const [hadCards] = useState(() => [...selectStandings(store.getState()).values()].some(({ due }) => due !== null));
+    if (!failed && (hintSeen || hadCards)) {
         return null;
     }
     return (
-        <View className={`px-4 pt-3 ${COLUMN}`}>
+        <View className={`px-4 pb-1 pt-3 ${COLUMN}`}>
             {failed ? (
                 <Notice
                     kind="error"
@@ -137,6 +140,8 @@ export function Player({ pack, startMs, onRetry }: PlayerProps) {
     const [session] = useState(() => new PlayerSession(pack, startMs));
     usePlayback(session);
     useAutoAdd(session);
+    // A message about this song would float over the next screen.
+    useEffect(() => hideToast, []);
     return (
         <View className="flex-1">
             <Header back title={<Title song={pack.song} />} right={<Options />} />

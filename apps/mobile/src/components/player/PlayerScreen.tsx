@@ -13,8 +13,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { isOffline } from '@/services/api/client';
 import { bundledSample } from '@/services/songs/samples';
-import { useAppStore } from '@/store/hooks';
+import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectPreferences } from '@/store/selectors';
+import { selectCatalogue } from '@/store/songs-slice';
 import { openSong } from '@/store/songs-thunks';
 import { errorMessage } from '@/utils/format';
 
@@ -59,6 +60,7 @@ function Waiting({ share }: { share: number | null }) {
 
 function SongOpener({ songId, lineId, afresh, onRetry }: Attempt) {
     const store = useAppStore();
+    const title = useAppSelector((state) => selectCatalogue(state).songs.find(({ id }) => id === songId)?.title);
     const [opening, setOpening] = useState<Opening>({ stage: 'reading' });
 
     useEffect(() => {
@@ -86,7 +88,7 @@ function SongOpener({ songId, lineId, afresh, onRetry }: Attempt) {
     const retry = { label: 'Retry', onPress: () => onRetry(afresh) };
     return (
         <>
-            <Header back title="Song" />
+            <Header back title={title ?? 'Song'} />
             <Screen>
                 {opening.stage !== 'failed' ? (
                     <Waiting share={opening.stage === 'downloading' ? opening.share : null} />

@@ -16,7 +16,7 @@ export function KnownChart({ points }: { points: { date: string; count: number }
     const colors = useColors();
     const most = Math.max(0, ...points.map(({ count }) => count));
     if (most === 0) {
-        return <NoChart>Mark a word Known in a song, and the line starts here.</NoChart>;
+        return <NoChart>Mark a word Known to start this chart.</NoChart>;
     }
     // The line rises from the day before the first record.
     const start = addDays(points[0].date, -1);

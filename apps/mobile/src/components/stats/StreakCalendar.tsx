@@ -15,25 +15,25 @@ import { classNames } from '@/utils/class-names';
 
 const WEEKDAYS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
+const CELL = 'w-8 text-center';
+
+/** One piece of text, since a month of nested views is slow to draw. */
 function DayCell({ date, day, today }: { date: string | null; day?: DayStat; today: string }) {
+    if (!date) {
+        return <View className={CELL} />;
+    }
     return (
-        <View className="flex-1 items-center">
-            {date && (
-                <View
-                    className={classNames(
-                        'min-h-8 min-w-8 items-center justify-center rounded-full',
-                        day?.goalMet ? 'bg-accent' : Boolean(day?.cardsReviewed) && 'border border-link',
-                    )}
-                >
-                    <Text
-                        tone={day?.goalMet ? 'on-accent' : date > today ? 'muted' : 'ink'}
-                        className={classNames(date === today && 'font-bold underline')}
-                    >
-                        {dayOfMonth(date)}
-                    </Text>
-                </View>
+        <Text
+            tone={day?.goalMet ? 'on-accent' : date > today ? 'muted' : 'ink'}
+            maxFontSizeMultiplier={1.4}
+            className={classNames(
+                `${CELL} overflow-hidden rounded-full border py-1.25`,
+                day?.goalMet ? 'border-accent bg-accent' : day?.cardsReviewed ? 'border-link' : 'border-transparent',
+                date === today && 'font-bold underline',
             )}
-        </View>
+        >
+            {dayOfMonth(date)}
+        </Text>
     );
 }
 
@@ -64,15 +64,15 @@ export function StreakCalendar({ days, today, firstDay }: { days: Library['days'
                 />
             </View>
             <View accessible role="img" aria-label={summary} className="gap-1.5">
-                <View className="flex-row">
+                <View className="flex-row justify-around">
                     {WEEKDAYS.map((weekday, at) => (
-                        <Text key={at} variant="caption" tone="muted" className="flex-1 text-center">
+                        <Text key={at} variant="caption" tone="muted" className={CELL}>
                             {weekday}
                         </Text>
                     ))}
                 </View>
                 {weeks.map((week, row) => (
-                    <View key={row} className="flex-row">
+                    <View key={row} className="flex-row justify-around">
                         {week.map((date, at) => (
                             <DayCell key={at} date={date} day={date ? days.get(date) : undefined} today={today} />
                         ))}

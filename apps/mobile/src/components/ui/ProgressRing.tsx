@@ -29,7 +29,7 @@ export function ProgressRing({ label, share, size = 72, children }: ProgressRing
                 <Circle
                     {...circle}
                     stroke={colors.link}
-                    strokeLinecap="round"
+                    strokeLinecap={done > 0 ? 'round' : 'butt'}
                     strokeDasharray={`${length * done} ${length}`}
                 />
             </Svg>
