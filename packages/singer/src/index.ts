@@ -5,4 +5,4 @@ export { renderSong } from './song';
 export type { LyricLine, Part, RenderedSong, SongRequest, Span } from './types';
 
 /** Part of every cache key: raise it whenever the same request would sound different. */
-export const SINGER_VERSION = 2;
+export const SINGER_VERSION = 3;

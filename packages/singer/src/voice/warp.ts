@@ -38,9 +38,9 @@ export function planWarp({ phones }: Chant, vowels: readonly Vowel[], notes: rea
         const next = vowels[i + 1]?.start ?? to;
         const stretch = (note.end - note.start) / (next - vowel.start);
         const consonants = next - vowel.end;
-        // In a short note the vowel gives way sooner than the consonants do.
-        const kept = Math.min(stretch ** CONSONANT_GIVE, (MOST_CONSONANT_SHARE * (note.end - note.start)) / consonants);
-        const end = note.end - consonants * Math.min(MOST_CONSONANT_STRETCH, Math.max(stretch, kept));
+        // In a short note the vowel gives way sooner than the consonants do, but keeps enough to carry the pitch.
+        const kept = consonants * Math.min(MOST_CONSONANT_STRETCH, Math.max(stretch, stretch ** CONSONANT_GIVE));
+        const end = note.end - Math.min(kept, MOST_CONSONANT_SHARE * (note.end - note.start));
         const glideStretch = Math.min((end - note.start) / (vowel.end - vowel.start), MOST_GLIDE_STRETCH);
         const glideIn = (1 - SUSTAINED_SHARE) * (vowel.hold - vowel.start);
         const glideOut = (1 - SUSTAINED_SHARE) * (vowel.end - vowel.hold);
