@@ -86,6 +86,24 @@ describe('bad requests', () => {
         expect((await server.app.inject(url)).json().code).toBe('invalid');
     });
 
+    it.each([
+        [400, { description: `a${'\u0301\u0316'.repeat(250_000)}` }],
+        [400, { lyrics: `a${'\u0301\u0316'.repeat(250_000)}` }],
+        [400, { lyrics: '?!'.repeat(500) }],
+        [400, { knownLemmas: Array(300_000).fill({}) }],
+        [413, { lyrics: 'la '.repeat(400_000) }],
+    ])('get %i for huge or senseless text, and cost nothing (%#)', async (status, fields) => {
+        const learner = await newLearner(server, 100);
+        const reply = await server.app.inject({
+            method: 'POST',
+            url: '/jobs',
+            headers: { authorization: `Bearer ${learner.token}` },
+            payload: { ...shortSong(), ...fields },
+        });
+        expect([reply.statusCode, Object.keys(reply.json())]).toEqual([status, ['code', 'message']]);
+        expect(await learner.balance()).toBe(100);
+    });
+
     it('never get a server error, whatever one field holds', async () => {
         const learner = await newLearner(server, 0);
         const fields = [

@@ -16,8 +16,16 @@ export const MAX_KNOWN_LEMMAS = 30_000;
 /** Control characters and halves of surrogate pairs, which are no part of any text and which PostgreSQL refuses. */
 const NOT_TEXT = /[^\t-\r -\ud7ff\ue000-\u{10ffff}]/gu;
 
+/** Longer text is over every limit as it stands, and normalising it can take quadratic time. */
+export const LONGEST_DRAFT = 10 * MAX_LYRICS_LENGTH;
+
 /** Text as it is counted and stored: an accented letter is one character however it was typed. */
-export const tidyText = (text: string) => text.replace(NOT_TEXT, '').replace(/\r\n/g, '\n').normalize('NFC').trim();
+export function tidyText(text: string): string {
+    if (text.length > LONGEST_DRAFT) {
+        return text;
+    }
+    return text.replace(NOT_TEXT, '').replace(/\r\n/g, '\n').normalize('NFC').trim();
+}
 
 const draftDescriptionSchema = z
     .string()
@@ -41,7 +49,10 @@ const learnerSchema = z.object({
     accent: accentSchema.nullable().default(null),
     native: languageSchema,
     /** The ids of the lemmas rated 3, 4 or Known. */
-    knownLemmas: z.array(z.string().max(200).overwrite(tidyText)).max(MAX_KNOWN_LEMMAS).default([]),
+    knownLemmas: z
+        .array(z.string().max(200, { abort: true }).overwrite(tidyText))
+        .max(MAX_KNOWN_LEMMAS)
+        .default([]),
 });
 
 /** The built-in writer's topic, where the learner picked one. Otherwise the description decides. */

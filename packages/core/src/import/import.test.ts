@@ -110,6 +110,11 @@ describe('a lyric file', () => {
         ['[00:01]canci\ufffdn', 'UTF-8'],
         [`[00:01]${'la '.repeat(200)}`, 'longer than 300'],
         [`${'[00:01]'.repeat(25_000)}la`, 'more than 1000 lines'],
+        ['\n'.repeat(1e6), 'no timed lines'],
+        ['[00:01]?!\n'.repeat(500), 'no timed lines'],
+        [`[00:01]a${'\u0301\u0316'.repeat(1e6)}`, 'longer than 300'],
+        [`${'[00:01]'.repeat(1000)}${'<00:01>'.repeat(25_000)}la`, 'longer than 300'],
+        [`${'[00:01]'.repeat(1000)}${'a '.repeat(150)}`, 'longer than 50,000'],
     ])('is refused with its cause (%#)', (file, cause) => {
         expect(() => parse(file)).toThrow(cause);
     });

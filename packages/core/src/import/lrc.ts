@@ -5,6 +5,10 @@ import { ImportError, MAX_LINE_LENGTH, SECTION_REST_MS, type HeardLine } from '.
 
 export const MAX_LRC_BYTES = 200_000;
 const MAX_LINES = 1000;
+/** A line counts at each of its times. Ten minutes of rap with a translation come to about 30,000. */
+const MAX_CHARACTERS = 50_000;
+/** Room for a time before every character. */
+const LONGEST_TIMED_TEXT = MAX_LINE_LENGTH * 12;
 /** A line with no stated end stops here, so that its card doesn't play a whole solo. */
 const LONGEST_LINE_MS = 10_000;
 const LONGEST_WORD_MS = 2000;
@@ -14,6 +18,7 @@ const OVERRUN_MS = 2000;
 const TIME = String.raw`\s*(?:(\d{1,2}):(?=\d\d:\d\d[.,]))?(\d{1,3}):(\d{1,2})(?:[.,:](\d{1,6}))?\s*`;
 const LEADING_TIME = new RegExp(String.raw`^\s*\[${TIME}\]`);
 const INNER_TIME = new RegExp(String.raw`[<[]${TIME}[>\]]`, 'g');
+const OFFSET = /^\s*\[\s*offset\s*:\s*([+-]?\d+)\s*\]/i;
 
 interface Entry {
     startMs: number;
@@ -28,7 +33,7 @@ function millisecondsOf([, hours = '0', minutes, seconds, fraction = '0']: RegEx
 
 function readRow(row: string, number: number): Entry[] {
     const starts: number[] = [];
-    let rest = row.normalize('NFC');
+    let rest = row;
     for (let match = LEADING_TIME.exec(rest); match; match = LEADING_TIME.exec(rest)) {
         starts.push(millisecondsOf(match));
         rest = rest.slice(match[0].length);
@@ -41,14 +46,19 @@ function readRow(row: string, number: number): Entry[] {
         }
         return [];
     }
+    const checkLength = ({ length }: string, most: number) => {
+        if (length > most) {
+            throw new ImportError(`Line ${number} of the lyric file is longer than ${MAX_LINE_LENGTH} characters.`);
+        }
+    };
+    checkLength(rest, LONGEST_TIMED_TEXT);
+    rest = rest.normalize('NFC');
     const stamps: Entry['stamps'] = [];
     let text = '';
     let from = 0;
     const append = (piece: string) => {
         text = (text + piece).replace(/\s+/g, ' ').trimStart();
-        if (text.length > MAX_LINE_LENGTH) {
-            throw new ImportError(`Line ${number} of the lyric file is longer than ${MAX_LINE_LENGTH} characters.`);
-        }
+        checkLength(text, MAX_LINE_LENGTH);
     };
     for (const match of rest.matchAll(INNER_TIME)) {
         append(rest.slice(from, match.index));
@@ -75,12 +85,14 @@ export function parseLrc(file: string, durationMs: number): HeardLine[] {
     if (/[\0\ufffd]/.test(file)) {
         throw new ImportError('The lyric file is not saved as UTF-8. Save it again in that encoding.');
     }
-    const shift = Number(/^\s*\[\s*offset\s*:\s*([+-]?\d+)\s*\]/im.exec(splitLines(file).join('\n'))?.[1] ?? 0);
-    const entries = splitLines(file)
-        .flatMap((row, at) => readRow(row, at + 1))
-        .sort((a, b) => a.startMs - b.startMs);
+    const rows = splitLines(file);
+    const shift = Number(rows.find((row) => OFFSET.test(row))?.match(OFFSET)?.[1] ?? 0);
+    const entries = rows.flatMap((row, at) => readRow(row, at + 1)).sort((a, b) => a.startMs - b.startMs);
     if (entries.length > MAX_LINES) {
         throw new ImportError(`The lyric file has more than ${MAX_LINES} lines.`);
+    }
+    if (entries.reduce((sum, { text }) => sum + text.length, 0) > MAX_CHARACTERS) {
+        throw new ImportError(`The lyrics are longer than ${MAX_CHARACTERS.toLocaleString('en')} characters.`);
     }
     const isSung = ({ text }: Entry) => hasWords(text) && !sectionLabel(text);
     if (entries.some((entry) => isSung(entry) && entry.startMs - shift > durationMs + OVERRUN_MS)) {

@@ -15,6 +15,15 @@ export function encodeChange(change: Change): string {
     return JSON.stringify({ version: FORMAT_VERSION, tables: changeSchema.parse(change) });
 }
 
+/** Like `decodeChange` for text of any size: it stops at the first fault, where zod would list every one. */
+export function decodeLargeChange(text: string): Change {
+    const tables = unwrap(text);
+    if (!changeSchema.validate(tables)) {
+        throw new Error('A record is damaged.');
+    }
+    return changeSchema.parse(tables);
+}
+
 /** Throws `NewerFormatError` for a later format, and a syntax or zod error for damage. */
 export function decodeChange(text: string): Change {
     return changeSchema.parse(unwrap(text));

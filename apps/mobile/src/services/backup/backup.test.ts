@@ -1,4 +1,5 @@
 import { checkBackupSize, readBackup, writeBackup } from '@song/core/backup/backup';
+import { EMPTY_LIBRARY } from '@song/core/records/library';
 import { Learner } from '@song/core/records/testing/learner';
 import { setMeaning } from '@song/core/vocabulary/edits';
 import fc from 'fast-check';
@@ -31,7 +32,16 @@ it('names the cause for a wrong record, a newer format, another kind of file and
     expect(() => readBackup('a', backup.replace('"status":"1"', '"status":"9"'))).toThrow('is damaged');
     expect(() => readBackup('a', backup.replace('"version":1', '"version":2'))).toThrow('newer version');
     expect(() => readBackup('a', wordCsv(learner.library))).toThrow('is not a backup');
-    expect(() => checkBackupSize('a', 151e6)).toThrow('larger than');
+    expect(() => checkBackupSize('a', 61e6)).toThrow('larger than');
+});
+
+it('refuses a huge file of empty records, or of brackets, without building them', () => {
+    const holding = (items: string) =>
+        `{"kind":"song-language-learning backup","version":1,"tables":{"items":[${items}{}]}}`;
+    expect(() => readBackup('a', holding('{},'.repeat(1e7)))).toThrow('is not a backup');
+    expect(() => readBackup('a', holding('['.repeat(3e7)))).toThrow('is not a backup');
+    expect(() => readBackup('a', holding('{"id":"es:palabra"},'.repeat(3e5)))).toThrow('is damaged');
+    expect(readBackup('a', writeBackup(EMPTY_LIBRARY)).items).toEqual([]);
 });
 
 it('keeps any meaning in its own cell, and never as a formula', () => {
