@@ -5,6 +5,12 @@ export async function setAudioModeAsync(mode) {
     setAudioModeAsync.mode = mode;
 }
 
+export const session = { active: false };
+
+export async function setIsAudioActiveAsync(active) {
+    session.active = active;
+}
+
 export function createAudioPlayer(source) {
     const listeners = new Set();
     const player = {
@@ -17,7 +23,10 @@ export function createAudioPlayer(source) {
         duration: 600,
         rate: [1],
         lockScreen: null,
-        play: () => Object.assign(player, { playing: true, paused: false }),
+        play() {
+            session.active = true;
+            Object.assign(player, { playing: true, paused: false });
+        },
         pause: () => Object.assign(player, { playing: false, paused: true }),
         seekTo: async (seconds) => void (player.currentTime = seconds),
         setPlaybackRate: (...rate) => (player.rate = rate),

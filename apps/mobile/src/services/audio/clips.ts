@@ -2,7 +2,7 @@
 import type { Span } from '@song/core/timeline/span';
 import type { AudioPlayer } from 'expo-audio';
 
-import { closePlayer, openPlayer, seekExactly, setRate, startPlayer, takeTurn } from '@/services/audio/sound';
+import { closePlayer, endTurn, openPlayer, seekExactly, setRate, startPlayer, takeTurn } from '@/services/audio/sound';
 import { audioUri } from '@/services/songs/song-files';
 
 /** Enough for this card, the next, and their spoken words. */
@@ -47,6 +47,7 @@ async function playerFor(uri: string): Promise<AudioPlayer | null> {
 
 export function stopClip(): void {
     turn++;
+    endTurn(stopClip);
     if (sounding) {
         clearTimeout(sounding.timer);
         sounding.player.pause();
@@ -63,8 +64,8 @@ function stopAt(player: AudioPlayer, endMs: number, rate: number): void {
 
 /** Plays `span` of a recording, or all of it. Resolves as it starts, with false if the recording is missing. */
 export async function playRecording(source: Promise<string | null>, span: Span | null, rate = 1): Promise<boolean> {
-    takeTurn(stopClip);
     stopClip();
+    takeTurn(stopClip);
     const mine = turn;
     const uri = await source;
     const player = uri ? await playerFor(uri) : null;
@@ -72,12 +73,18 @@ export async function playRecording(source: Promise<string | null>, span: Span |
         return true;
     }
     if (!player) {
+        stopClip();
         return false;
     }
     setRate(player, rate);
     await seekExactly(player, span?.startMs ?? 0);
-    if (mine === turn && startPlayer(player)) {
+    if (mine !== turn) {
+        return true;
+    }
+    if (startPlayer(player)) {
         stopAt(player, span?.endMs ?? player.duration * 1000, rate);
+    } else {
+        stopClip();
     }
     return true;
 }

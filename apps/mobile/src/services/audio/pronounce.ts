@@ -5,7 +5,7 @@ import * as Speech from 'expo-speech';
 
 import { fetchBytes } from '@/services/api/client';
 import { playRecording, stopClip } from '@/services/audio/clips';
-import { prepareSound, takeTurn } from '@/services/audio/sound';
+import { endTurn, prepareSound, takeTurn } from '@/services/audio/sound';
 import { files } from '@/services/files';
 import { clipsUri } from '@/services/songs/song-files';
 
@@ -45,6 +45,7 @@ function voiceFor(variant: Variant): Speech.Voice | undefined {
 
 function stopVoice(): void {
     utterance++;
+    endTurn(stopVoice);
     void Speech.stop();
 }
 
@@ -75,8 +76,8 @@ export async function pronounce(word: Pronounceable, rate = 1): Promise<boolean>
     if (!voice) {
         return playSpoken(word, rate);
     }
-    takeTurn(stopVoice);
     stopVoice();
+    takeTurn(stopVoice);
     const mine = utterance;
     await prepareSound();
     // Android lists voices that aren't installed. A browser also reports being stopped as an error.
@@ -86,8 +87,19 @@ export async function pronounce(word: Pronounceable, rate = 1): Promise<boolean>
             void playSpoken(word, rate);
         }
     }
+    function onDone() {
+        if (mine === utterance) {
+            endTurn(stopVoice);
+        }
+    }
     if (mine === utterance) {
-        Speech.speak(word.text, { language: voice.language, voice: voice.identifier, rate: 0.9 * rate, onError });
+        Speech.speak(word.text, {
+            language: voice.language,
+            voice: voice.identifier,
+            rate: 0.9 * rate,
+            onDone,
+            onError,
+        });
     }
     return true;
 }

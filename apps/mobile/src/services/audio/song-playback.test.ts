@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { players, setAudioModeAsync } from '@/testing/fake-audio';
+import { players, session, setAudioModeAsync } from '@/testing/fake-audio';
 import { packageOf } from '@song/core/song/testing/song-package';
 
 import { playClip, stopClip } from './clips';
@@ -41,6 +41,7 @@ beforeEach(async () => {
 afterEach(() => {
     playback.close();
     vi.useRealTimers();
+    vi.unstubAllEnvs();
 });
 
 it('plays in silent mode and in the background, with lock-screen controls', () => {
@@ -167,3 +168,27 @@ it('reports audio that is missing', async () => {
     await missing.open();
     expect([missing.phase.get(), await playClip('gone', { startMs: 0, endMs: 1 })]).toEqual(['failed', false]);
 });
+
+it.each([
+    ['ios', false],
+    ['android', true],
+])(
+    'on %s keeps the audio session for a paused song, and after the last sound leaves it active: %s',
+    async (os, active) => {
+        vi.stubEnv('EXPO_OS', os);
+        playback.play();
+        await playClip('song', { startMs: 0, endMs: 500 });
+        stopClip();
+        await vi.advanceTimersByTimeAsync(10_000);
+        expect(session.active).toBe(true);
+
+        playback.close();
+        await playClip('song', { startMs: 0, endMs: 20_000 });
+        await vi.advanceTimersByTimeAsync(10_000);
+        expect(session.active).toBe(true);
+
+        await playClip('gone', { startMs: 0, endMs: 500 });
+        await vi.advanceTimersByTimeAsync(10_000);
+        expect(session.active).toBe(active);
+    },
+);

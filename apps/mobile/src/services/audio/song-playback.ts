@@ -5,7 +5,7 @@ import { paddedSpan } from '@song/core/timeline/span';
 import { createTimeline, type Timeline } from '@song/core/timeline/timeline';
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 
-import { closePlayer, openPlayer, seekExactly, setRate, startPlayer, takeTurn } from '@/services/audio/sound';
+import { closePlayer, endTurn, openPlayer, seekExactly, setRate, startPlayer, takeTurn } from '@/services/audio/sound';
 import { audioUri } from '@/services/songs/song-files';
 import { createSignal } from '@/utils/signal';
 
@@ -74,6 +74,7 @@ export class SongPlayback {
 
     close(): void {
         this.openings++;
+        endTurn(this.pause);
         cancelAnimationFrame(this.frame);
         if (this.player) {
             this.player.removeAllListeners('playbackStatusUpdate');

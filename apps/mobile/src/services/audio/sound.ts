@@ -1,20 +1,35 @@
 // What all of the app's sounds share: one plays at a time, in silent mode and in the background too.
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type AudioPlayer } from 'expo-audio';
 
 /** A player's status has no error field, so audio that won't load shows only as a wait. */
 const LOAD_TIMEOUT_MS = 6000;
 /** Status events drive looping and auto-add in the background, where no frames are drawn. */
 const STATUS_INTERVAL_MS = 100;
+/** Long enough that another app's music doesn't start between a card's word and its line. */
+const HAND_BACK_MS = 2000;
 
+/** The sounds that have begun and not ended, each by its `stop`. A paused song is one of them. */
+const unfinished = new Set<() => void>();
+let handingBack: ReturnType<typeof setTimeout> | undefined;
 let audioMode: Promise<void> | undefined;
 let silenceCurrent: (() => void) | undefined;
 
 /** Silences whatever is sounding. `stop` is called in turn when the next sound starts. */
 export function takeTurn(stop: () => void): void {
+    unfinished.add(stop);
+    clearTimeout(handingBack);
     const previous = silenceCurrent;
     silenceCurrent = stop;
     if (previous !== stop) {
         previous?.();
+    }
+}
+
+/** After the last sound, lets another app's music resume. On Android the same call would disable our own audio. */
+export function endTurn(stop: () => void): void {
+    if (unfinished.delete(stop) && unfinished.size === 0 && process.env.EXPO_OS === 'ios') {
+        // If iOS refuses, the session stays ours until the next sound ends.
+        handingBack = setTimeout(() => void setIsAudioActiveAsync(false).catch(() => undefined), HAND_BACK_MS);
     }
 }
 
