@@ -1,5 +1,7 @@
-// The real server with a test's controls added: reading sign-in codes, setting balances, and failing or holding jobs.
+// The real server with a test's controls added: reading sign-in codes, setting balances, and failing, holding or
+// copying jobs.
 import { emailSchema } from '@song/core/api/account';
+import { eq } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -7,6 +9,7 @@ import { z } from 'zod';
 import { startSession } from '../accounts/sessions';
 import type { Config } from '../config';
 import { lockAccount, post } from '../credits/ledger';
+import { createdSongs, jobs } from '../db/schema';
 import { createServer } from '../server';
 
 const UNLIMITED = { general: 1e9, signIn: 1e9, create: 1e9, reach: 1e9, speech: 1e9 };
@@ -51,6 +54,18 @@ export async function createTestServer(config: Config) {
         return session;
     }
 
+    /** Fills an account with finished songs, without singing them. */
+    async function copyJob(id: string, count: number) {
+        const { db } = await server.services.store;
+        const [job] = await db.select().from(jobs).where(eq(jobs.id, id));
+        const [created] = await db.select().from(createdSongs).where(eq(createdSongs.jobId, id));
+        for (const copy of Array.from({ length: count }, () => randomUUID())) {
+            await db.insert(jobs).values({ ...job, id: copy, song: { ...job.song, id: copy } });
+            await db.insert(createdSongs).values({ ...created, jobId: copy });
+            await post(db, { accountId: job.accountId, kind: 'commit', amount: 0, reference: copy });
+        }
+    }
+
     function hold(description: string) {
         let release = () => {};
         const released = new Promise<void>((resolve) => (release = resolve));
@@ -66,6 +81,9 @@ export async function createTestServer(config: Config) {
         }));
         app.post('/balance', { schema: { hide: true, body: email.extend({ balance: z.int() }) } }, ({ body }) =>
             signIn(body.email, body.balance),
+        );
+        app.post('/copy', { schema: { hide: true, body: z.object({ id: z.uuid(), count: z.int() }) } }, ({ body }) =>
+            copyJob(body.id, body.count),
         );
         app.post('/fail', job, async ({ body }) => void failing.add(body.description));
         app.post('/hold', job, async ({ body }) => void hold(body.description));
