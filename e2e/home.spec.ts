@@ -1,4 +1,5 @@
 import { ACCENT_NAMES, LANGUAGE_NAMES, splitVariant, VARIANTS } from '@song/core/language';
+import { packageOf } from '@song/core/song/testing/song-package';
 
 import {
     button,
@@ -15,6 +16,7 @@ import {
     wordSheet,
 } from './testing/learner';
 import { seedLibrary } from './testing/seed-library';
+import { recordOf } from './testing/store-song';
 
 const starterRows = (page) => page.getByTestId('starter-songs').getByTestId('song-row');
 const undownloaded = (page) => page.getByRole('button', { name: /not downloaded/ }).first();
@@ -102,6 +104,17 @@ test('a download onto full storage says so and leaves nothing', async ({ page })
     await undownloaded(page).click();
     await expect(page.getByText(/Free some storage/)).toBeVisible(SUNG);
     expect(await storedPackage(page)).toBeNull();
+});
+
+test('only a song with something to manage has a menu, and an import with no audio says so', async ({ page }) => {
+    const imported = packageOf([[0, 'Sale el sol']]);
+    await seedLibrary(page, { records: { songs: [recordOf(imported)] } });
+    await page.goto('/');
+    await expect(starterRows(page)).toHaveCount(6);
+    await expect(page.getByTestId('my-songs')).toContainText('No audio');
+    await button(page, /^More for/).click();
+    await button(page, /^Import it again/).click();
+    await expect(page).toHaveURL(/import/);
 });
 
 test('the sample plays with no API', async ({ page }) => {

@@ -29,7 +29,11 @@ function OwnSong({ song, onMenu }: { song: SongRecord; onMenu: MySongsProps['onM
             <SongRow
                 song={song}
                 onMenu={onMenu}
-                note={song.reachedRatio === null ? undefined : `${Math.round(song.reachedRatio)}% new`}
+                note={
+                    song.source === 'generated' && song.reachedRatio !== null
+                        ? `${Math.round(song.reachedRatio)}% new`
+                        : undefined
+                }
             />
         );
     }

@@ -18,6 +18,7 @@ export function SongMenu({ song, onClose }: { song: Song; onClose: () => void })
     const dispatch = useAppDispatch();
     const stored = useAppSelector((state) => selectStoredSongIds(state)?.includes(song.id));
     const playable = useAppSelector((state) => (selectSong(state, song.id)?.state ?? 'ready') === 'ready');
+    const silent = stored === false && song.source === 'import';
     const [confirming, setConfirming] = useState(false);
 
     function run(removal: AppThunk<Promise<void>>) {
@@ -45,17 +46,25 @@ export function SongMenu({ song, onClose }: { song: Song; onClose: () => void })
     return (
         <Sheet open title={song.title} onClose={onClose}>
             <RowGroup>
-                {playable && (
+                {silent && (
+                    <Row
+                        icon="file"
+                        label="Import it again"
+                        detail="Its audio is not on this device."
+                        onPress={() => go('/import')}
+                    />
+                )}
+                {playable && !silent && (
                     <Row
                         icon="play"
-                        label={stored || song.sample ? 'Open' : 'Download and open'}
+                        label={stored ? 'Open' : 'Download and open'}
                         onPress={() => go(`/player/${song.id}`)}
                     />
                 )}
                 {stored && song.source === 'import' && (
                     <Row icon="edit" label="Edit lyrics" onPress={() => go(`/edit/${song.id}`)} />
                 )}
-                {stored && !song.sample && song.source !== 'import' && (
+                {stored && song.source !== 'import' && (
                     <Row
                         icon="offline"
                         label="Remove download"

@@ -54,9 +54,23 @@ interface SongRowProps {
 
 export function SongRow({ song, onMenu, note }: SongRowProps) {
     const known = useKnownPercent(song);
-    const remote = useAppSelector((state) => !song.sample && selectStoredSongIds(state)?.includes(song.id) === false);
+    const stored = useAppSelector((state) => selectStoredSongIds(state)?.includes(song.id));
+    const absent = !song.sample && stored === false;
+    // An import that came by backup or sync has nothing to download.
+    const silent = absent && song.source === 'import';
+    const remote = absent && !silent;
+    // A starter song has one thing to offer besides opening: removing its download.
+    const hasMenu = song.source !== 'starter' || (stored && !song.sample);
     const genre = capitalise(song.genre ?? 'imported');
-    const label = [song.title, song.level, genre, note, `${known}% known`, remote && 'not downloaded'];
+    const label = [
+        song.title,
+        song.level,
+        genre,
+        note,
+        silent && 'No audio',
+        `${known}% known`,
+        remote && 'not downloaded',
+    ];
     return (
         <View testID="song-row" className={ROW}>
             <Touchable
@@ -69,7 +83,8 @@ export function SongRow({ song, onMenu, note }: SongRowProps) {
                         <Badge kind="accent" label={song.level} />
                         <Badge label={genre} />
                         {note && <Badge kind={song.sample ? 'filled' : 'plain'} label={note} />}
-                        {remote && <Icon name="download" size={16} color="muted" />}
+                        {silent && <Badge label="No audio" />}
+                        {remote && hasMenu && <Icon name="download" size={16} color="muted" />}
                     </View>
                 </Heading>
                 <View className="min-w-11 items-center">
@@ -80,8 +95,13 @@ export function SongRow({ song, onMenu, note }: SongRowProps) {
                         known
                     </Text>
                 </View>
+                {!hasMenu && (
+                    <View className="-mx-3 w-11 items-center">
+                        <Icon name={remote ? 'download' : 'forward'} size={18} color="muted" />
+                    </View>
+                )}
             </Touchable>
-            <MenuButton song={song} onMenu={onMenu} />
+            {hasMenu && <MenuButton song={song} onMenu={onMenu} />}
         </View>
     );
 }

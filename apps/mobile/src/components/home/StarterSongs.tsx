@@ -1,11 +1,11 @@
 // The catalogue for the target language and accent.
-import { ACCENT_NAMES, LANGUAGE_NAMES } from '@song/core/language';
 import type { Profile } from '@song/core/records/schema';
 import type { Song } from '@song/core/song/schema';
 import { View } from 'react-native';
 
 import { passes, type SongFilter } from '@/components/home/SongFilters';
 import { SongRow, SongRowSkeleton } from '@/components/home/SongRow';
+import { languageName } from '@/components/profile/language-name';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -24,9 +24,8 @@ export function StarterSongs({ profile: { targetLang, accent }, filter, onClearF
     const dispatch = useAppDispatch();
     const { songs, complete, stale } = useAppSelector(selectCatalogue);
     const shown = songs.filter((song) => passes(song, filter));
-    const language = LANGUAGE_NAMES[targetLang].english + (accent ? ` (${ACCENT_NAMES[accent]})` : '');
     return (
-        <Section title={`Starter songs in ${language}`}>
+        <Section title={`Starter songs in ${languageName(targetLang, accent)}`}>
             <View testID="starter-songs" className="-mt-2">
                 {shown.map((song) => (
                     <SongRow key={song.id} song={song} onMenu={onMenu} note={song.sample ? 'Sample' : undefined} />

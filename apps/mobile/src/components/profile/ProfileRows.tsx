@@ -53,7 +53,7 @@ export function ProfileRows({ choices, onChange }: { choices: Choices; onChange:
                     value={nameOf(choices.nativeLang)}
                     onPress={() => setPicking('nativeLang')}
                 />
-                <Row label="Daily goal" detail="Cards to review a day">
+                <Row label="Daily goal" detail="Cards a day">
                     <Stepper
                         label="daily goal"
                         value={choices.dailyGoal}

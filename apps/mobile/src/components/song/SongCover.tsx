@@ -14,8 +14,8 @@ const BARS = [0, 1, 2, 3, 4];
 const MOTIFS: Record<keyof typeof COVER_COLORS, Motif> = {
     pop: (vary, first, second) => (
         <>
-            <Circle cx={vary(0, 60, 85)} cy={vary(1, 60, 85)} r={42} fill={second} />
-            <Circle cx={vary(2, 28, 45)} cy={vary(3, 28, 45)} r={vary(4, 18, 26)} fill={first} />
+            <Circle cx={vary(0, 15, 85)} cy={vary(1, 65, 90)} r={42} fill={second} />
+            <Circle cx={100 - vary(0, 30, 70)} cy={vary(3, 28, 45)} r={vary(4, 16, 26)} fill={first} />
         </>
     ),
     folk: (vary, first, second) => (
@@ -75,15 +75,19 @@ const MOTIFS: Record<keyof typeof COVER_COLORS, Motif> = {
     ),
 };
 
-export function SongCover({ song, size = 56 }: { song: Pick<Song, 'id' | 'genre'>; size?: number }) {
+const SIZE = 56;
+
+export function SongCover({ song }: { song: Pick<Song, 'id' | 'genre' | 'source'> }) {
     const style = song.genre ?? 'imported';
-    const [ground, first, second] = COVER_COLORS[style];
     const seed = [...song.id].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 7);
+    // A learner makes many songs of one genre, so theirs also take the colours in their own order.
+    const turn = song.source === 'starter' ? 0 : seed;
+    const [ground, first, second] = COVER_COLORS[style].map((_, at, all) => all[(at + turn) % all.length]);
     const vary = (n: number, low: number, high: number) =>
-        low + Math.round(Math.abs(Math.sin(seed * (n + 1))) * (high - low));
+        low + Math.round((Math.abs(Math.sin(seed * (n + 1)) * 1000) % 1) * (high - low));
     return (
         <View aria-hidden className="overflow-hidden rounded-input" style={{ backgroundColor: ground }}>
-            <Svg width={size} height={size} viewBox="0 0 100 100">
+            <Svg width={SIZE} height={SIZE} viewBox="0 0 100 100">
                 {MOTIFS[style](vary, first, second)}
             </Svg>
         </View>
