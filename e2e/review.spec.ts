@@ -191,6 +191,19 @@ test('keys play a round, in which Again brings the card back', async ({ page }) 
     expect(await liveLogs(page)).toMatchObject([{ grade: 1 }]);
 });
 
+test('the summary tells of a relearned card, and a passed goal is not "6 of 5"', async ({ page }) => {
+    await openReview(page, { ...FIVE_DUE, words: 6, due: 6 });
+    await expect(page.getByText('5 more to start a streak')).toBeVisible();
+    await start(page);
+    for (const name of ['Again', ...Array<string>(6).fill('Good')]) {
+        await grade(page, name);
+    }
+    await expect(page.getByText('Relearned, and back in 2 days')).toBeVisible();
+    await button(page, 'Done').click();
+    await openTab(page, 'Home');
+    await expect(page.getByText('6 cards today', { exact: true })).toBeVisible();
+});
+
 test('the set-up is remembered, and says when unticked levels hide due cards', async ({ page }) => {
     await openReview(page, { words: 30, due: 30, statuses: ['1', '2', 'known'] });
     await expect(page.getByRole('checkbox', { name: 'Known, 10 due' })).not.toBeChecked();

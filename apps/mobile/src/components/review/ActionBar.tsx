@@ -6,8 +6,8 @@ import { COLUMN } from '@/components/ui/Screen';
 
 export function ActionBar({ children }: { children: ReactNode }) {
     return (
-        <View role="region" aria-label="Actions" className={`flex-row gap-2.5 px-4 py-3 ${COLUMN}`}>
-            {children}
+        <View role="region" aria-label="Actions" className="border-t border-border">
+            <View className={`flex-row gap-2.5 px-4 py-3 ${COLUMN}`}>{children}</View>
         </View>
     );
 }

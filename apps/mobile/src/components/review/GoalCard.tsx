@@ -9,6 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/store/hooks';
 import { selectStreak, selectTodayProgress } from '@/store/selectors';
 
+function describeStreak(streak: number, met: boolean, left: number): string {
+    if (met) {
+        return `Goal met · ${streak}-day streak`;
+    }
+    return streak > 0 ? `${streak}-day streak · ${left} more to keep it` : `${left} more to start a streak`;
+}
+
 export function GoalCard({ title, children }: { title: string; children: ReactNode }) {
     const { reviewed, goal, met } = useAppSelector(selectTodayProgress);
     const streak = useAppSelector(selectStreak);
@@ -19,7 +26,7 @@ export function GoalCard({ title, children }: { title: string; children: ReactNo
                     {reviewed}
                 </Text>
                 <Text variant="badge" tone="muted" maxFontSizeMultiplier={1.2}>
-                    of {goal}
+                    {reviewed > goal ? 'today' : `of ${goal}`}
                 </Text>
             </ProgressRing>
             <View className="flex-1 gap-1">
@@ -27,16 +34,12 @@ export function GoalCard({ title, children }: { title: string; children: ReactNo
                     {title}
                 </Text>
                 {children}
-                {streak > 0 && (
-                    <View className="flex-row items-center gap-1">
-                        <Icon name="streak" size={15} color={met ? 'amber' : 'muted'} />
-                        <Text variant="label" tone={met ? 'amber' : 'muted'} className="shrink">
-                            {met
-                                ? `Goal met · ${streak}-day streak`
-                                : `${streak}-day streak · ${goal - reviewed} more to keep it`}
-                        </Text>
-                    </View>
-                )}
+                <View className="flex-row items-center gap-1">
+                    <Icon name="streak" size={15} color={met ? 'amber' : 'muted'} />
+                    <Text variant="label" tone={met ? 'amber' : 'muted'} className="shrink">
+                        {describeStreak(streak, met, goal - reviewed)}
+                    </Text>
+                </View>
             </View>
         </Card>
     );

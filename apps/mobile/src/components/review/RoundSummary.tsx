@@ -20,7 +20,7 @@ import { useKeys } from '@/hooks/use-keys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { closeRound, startRound, swipeCard, undoTurn } from '@/store/review-slice';
 import { selectDueCounts, selectToday, selectTodayProgress } from '@/store/selectors';
-import { plural } from '@/utils/format';
+import { capitalise, plural } from '@/utils/format';
 
 function describeResults(results: CardResult[], skipped: number): string {
     if (results.length === 0) {
@@ -73,16 +73,11 @@ export function RoundSummary({ round }: { round: Round }) {
                     <GradeTally results={results} />
                     <RowGroup>
                         {due > 0 && <Row label="Still due today" value={plural(due, 'card')} />}
-                        <Row
-                            label="Tomorrow"
-                            value={
-                                tomorrow > 0
-                                    ? plural(tomorrow, 'card')
-                                    : nextDue
-                                      ? `None; next ${whenDue(today, nextDue)}`
-                                      : 'None'
-                            }
-                        />
+                        {due + tomorrow === 0 && nextDue ? (
+                            <Row label="Next cards due" value={capitalise(whenDue(today, nextDue))} />
+                        ) : (
+                            <Row label="Due tomorrow" value={plural(tomorrow, 'card')} />
+                        )}
                     </RowGroup>
                 </View>
                 <RaiseOffers results={results} />
@@ -90,7 +85,11 @@ export function RoundSummary({ round }: { round: Round }) {
                     <Section title="This round">
                         <RowGroup>
                             {results.map(({ turn, grade, item, card }) => (
-                                <Row key={item.id} label={item.text} detail={`Back ${whenDue(today, card.due)}`}>
+                                <Row
+                                    key={item.id}
+                                    label={item.text}
+                                    detail={`${grade === AGAIN && card.due > today ? 'Relearned, and back' : 'Back'} ${whenDue(today, card.due)}`}
+                                >
                                     <Text variant="label" tone={GRADE_LOOK[grade].tone}>
                                         {GRADE_LOOK[grade].name}
                                     </Text>
