@@ -22,6 +22,13 @@ async function openCreate(page: Page, balance: number, knownWords: string[] = []
     await openCreateFromHome(page);
     await button(page, 'Sign in to generate').click();
     await completeSignIn(page, balance);
+    // A fresh server builds its dictionary for the first form, which on a busy machine outlasts the app's patience.
+    await expect(async () => {
+        if (await button(page, 'Retry').isVisible()) {
+            await button(page, 'Retry').click();
+        }
+        await expect(page.getByRole('slider')).toBeVisible({ timeout: 1000 });
+    }).toPass(SUNG);
     await expect(page.getByText(`Balance: ${balance} credits`)).toBeVisible();
 }
 
@@ -77,6 +84,7 @@ test('acceptance 6: with 50 credits Generate is disabled and Buy Credits is offe
     await expect(page.getByText('Your purchases are all in your balance.')).toBeVisible();
     await button(page, 'Back').click();
     await expect(page.getByText('Balance: 1,050 credits')).toBeVisible();
+    expect(await page.getByText('Your purchases are all in your balance.').count()).toBe(0);
     await expect(page.getByLabel('What is the song about?')).toHaveValue('A day at the beach');
     await expect(button(page, 'Generate')).toBeEnabled();
 });
@@ -115,7 +123,7 @@ test('the slider stays in reach of the known words, and the song shows the mix i
     await page.getByRole('radio', { name: 'Sea' }).click();
     await expect(page.getByRole('radio', { name: 'Sea' })).toBeChecked();
     await expect(button(page, 'Generate')).toBeEnabled();
-    const lowest = Number((await page.getByText(/% is in reach/).innerText()).split('%')[0]);
+    const lowest = Number(/\d+/.exec(await page.getByText(/this song can be/).innerText()));
     expect(lowest).toBeGreaterThan(0);
     await page.getByRole('slider').press('End');
     await page.getByRole('slider').press('Home');

@@ -52,7 +52,7 @@ export function TopicChoice({
             <Text role={unmatched ? 'alert' : undefined} variant="caption" tone={unmatched ? 'error' : 'muted'}>
                 {unmatched
                     ? 'The built-in writer has no lines about that. Pick one of its topics.'
-                    : 'The built-in writer knows these topics. Your description picks one, or you can.'}
+                    : 'Your description picks one of the built-in writer’s topics.'}
             </Text>
         </Labelled>
     );

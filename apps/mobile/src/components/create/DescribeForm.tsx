@@ -53,7 +53,7 @@ export function DescribeForm({ order }: { order: Order }) {
             <Field
                 label="What is the song about?"
                 placeholder="A long train journey to see an old friend"
-                hint={`${description.length} / ${DESCRIPTION_LENGTH.max}`}
+                hint={`${order.sungIn} · ${description.length} / ${DESCRIPTION_LENGTH.max}`}
                 error={tried || description.length > DESCRIPTION_LENGTH.max ? problem : null}
                 value={draft.description}
                 onChangeText={(text) => edit({ description: text })}

@@ -39,8 +39,8 @@ export function JobStatus({ song }: { song: SongRecord }) {
         );
     }
     return (
-        <View className="flex-row items-center gap-3">
-            <Text role="status" tone={failed ? 'error' : 'muted'} className="flex-1">
+        <View className="-mb-2.5 items-start">
+            <Text role="status" tone={failed ? 'error' : 'muted'}>
                 {failed ? (task.error ?? song.error) : 'Sign in to get this song.'}
             </Text>
             <TextButton {...wayForward()} />

@@ -29,8 +29,8 @@ export function LyricsForm({ order }: { order: Order }) {
             <LyricsLevel lyrics={lyrics.slice(0, MAX_LYRICS_LENGTH)} />
             <Field
                 label="Your lyrics"
-                placeholder="One sung line to a line. Leave a blank line between verses, and put [Chorus] above a chorus."
-                hint={count}
+                placeholder="Type or paste the lines to be sung. Leave a blank line between verses, and put [Chorus] above a chorus."
+                hint={`${order.sungIn} · ${count}`}
                 error={problem && (tried || lyrics.length > MAX_LYRICS_LENGTH) ? `${problem} (${count})` : null}
                 value={draft.lyrics}
                 onChangeText={(text) => edit({ lyrics: text })}

@@ -12,8 +12,9 @@ interface MixSliderProps {
 }
 
 function reachText({ min, max }: MixRange): string {
-    const range = min === max ? `Only ${min}% is in reach` : `${min}% to ${max}% is in reach`;
-    return min > 0 ? `${range}. Rate words 3, 4 or Known to go lower.` : `${range} with the words you know.`;
+    const range = min === max ? `${min}%` : `${min}% to ${max}%`;
+    const advice = min > 0 ? ' To go lower, rate more words 3, 4 or Known.' : '';
+    return `With the words you know, this song can be ${range} new.${advice}`;
 }
 
 export function MixSlider({ range, value, onChange }: MixSliderProps) {
@@ -29,7 +30,7 @@ export function MixSlider({ range, value, onChange }: MixSliderProps) {
                         className="absolute h-6 flex-row"
                         style={{ left: `${range.min}%`, right: `${100 - range.max}%` }}
                     >
-                        <View className="-mx-3 flex-1 rounded-full bg-link opacity-15" />
+                        <View className="-mx-2 flex-1 rounded-full bg-link opacity-15" />
                     </View>
                 </View>
                 <Slider

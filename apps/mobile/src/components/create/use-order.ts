@@ -4,6 +4,7 @@ import type { Profile } from '@song/core/records/schema';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
+import { languageName } from '@/components/profile/language-name';
 import { useTask } from '@/hooks/use-task';
 import { draftEdited, selectDraft, type Draft } from '@/store/draft-slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -28,7 +29,8 @@ export function useOrder({ targetLang: lang, accent, nativeLang: native }: Profi
         });
     }
 
-    return { learner, draft, edit, send, sending: task.running !== null, failure: task.error };
+    const sungIn = `Sung in ${languageName(lang, accent)}`;
+    return { learner, sungIn, draft, edit, send, sending: task.running !== null, failure: task.error };
 }
 
 export type Order = ReturnType<typeof useOrder>;

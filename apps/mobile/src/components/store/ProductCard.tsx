@@ -34,7 +34,7 @@ export function ProductCard({
                 {renewsAt ? <Badge label="Active" kind="filled" /> : <Text variant="headword">{price}</Text>}
             </View>
             {renewsAt ? (
-                <Text>{`Renews on ${new Date(renewsAt).toLocaleDateString('en', { month: 'long', day: 'numeric' })}`}</Text>
+                <Text>{`Renews on ${new Date(renewsAt).toLocaleDateString('en-GB', { month: 'long', day: 'numeric' })}`}</Text>
             ) : (
                 <Button
                     label={period ? `Subscribe for ${price} ${often}` : `Buy for ${price}`}

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
+import { hideToast, showToast } from '@/components/ui/Toast';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useTask } from '@/hooks/use-task';
 import type { Billing, Entitlement } from '@/services/billing/billing';
@@ -46,6 +46,9 @@ export function StoreScreen({ billing }: { billing: Billing }) {
         );
     }, [billing, loads]);
 
+    // Its message would cover the button of the screen underneath.
+    useEffect(() => hideToast, []);
+
     function transact(name: string, action: () => Promise<Grant | null>) {
         if (!account) {
             router.push('/sign-in');
@@ -65,7 +68,8 @@ export function StoreScreen({ billing }: { billing: Billing }) {
         <ScrollScreen>
             <View className="items-center gap-1">
                 <Text variant="figure">{balance === null ? 'Credits' : plural(balance, 'credit')}</Text>
-                <Text tone="muted">{`Each song you create costs ${SONG_COST}.`}</Text>
+                <Text tone="muted">{`Each song you create costs ${plural(SONG_COST, 'credit')}.`}</Text>
+                {billing.simulated && <Text tone="amber">This is a test store. No money is taken.</Text>}
             </View>
             <View className="gap-2.5">
                 {account === null && (
@@ -101,11 +105,6 @@ export function StoreScreen({ billing }: { billing: Billing }) {
                     busy={task.running === 'restore'}
                     onPress={() => transact('restore', () => billing.restore())}
                 />
-                {billing.simulated && (
-                    <Text variant="caption" tone="muted" className="text-center">
-                        This is a test store. Prices are placeholders, and no money is taken.
-                    </Text>
-                )}
             </View>
         </ScrollScreen>
     );
