@@ -33,7 +33,7 @@ export function AccountRows() {
     }
     return (
         <RowGroup>
-            <Row label="Signed in" value={account.email ?? 'With Apple'} />
+            <Row label="Signed in" detail={account.email ?? 'With Apple'} />
             <Row label="Credits" value={balance?.toLocaleString('en')} onPress={() => router.push('/store')} />
             <Row label="Sign out" destructive onPress={leave} />
         </RowGroup>

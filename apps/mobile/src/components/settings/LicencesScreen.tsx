@@ -57,7 +57,7 @@ function CreditCard({ name, authors, use, licence, url }: Credit) {
 export function LicencesScreen() {
     return (
         <ScrollScreen>
-            <Stack.Screen options={{ title: 'Credits' }} />
+            <Stack.Screen options={{ title: 'Licences' }} />
             <Text>
                 The starter songs, their translations and the meanings of the commonest words are model-written, and the
                 voice is synthetic. The rest stands on these people’s work.

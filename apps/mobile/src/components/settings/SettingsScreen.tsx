@@ -40,13 +40,17 @@ export function SettingsScreen() {
                 <ProfileRows choices={profile} onChange={save} />
                 <ReminderRows time={profile.reminderTime} />
             </Section>
-            <Section title="Theme">
-                <ChipChoice
-                    label="Theme"
-                    options={THEMES}
-                    value={theme}
-                    onChange={(value) => dispatch(setPreferences({ theme: value }))}
-                />
+            <Section title="Appearance">
+                <RowGroup>
+                    <Row label="Theme">
+                        <ChipChoice
+                            label="Theme"
+                            options={THEMES}
+                            value={theme}
+                            onChange={(value) => dispatch(setPreferences({ theme: value }))}
+                        />
+                    </Row>
+                </RowGroup>
             </Section>
             <Section title="Account">
                 <AccountRows />
@@ -56,7 +60,7 @@ export function SettingsScreen() {
             </Section>
             <Section title="About">
                 <RowGroup>
-                    <Row label="Credits and licences" onPress={() => router.push('/licences')} />
+                    <Row label="Sources and licences" onPress={() => router.push('/licences')} />
                 </RowGroup>
             </Section>
             <DeleteAccountRow />
