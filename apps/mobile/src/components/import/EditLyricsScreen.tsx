@@ -4,12 +4,15 @@ import type { Lexicon } from '@song/core/lexicon/types';
 import type { Line, SongPackage } from '@song/core/song/schema';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import { LineSheet } from '@/components/import/LineSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { leaveScreen } from '@/components/ui/Header';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { hideToast, showToast } from '@/components/ui/Toast';
 import { stopClip } from '@/services/audio/clips';
 import { loadLexicon } from '@/services/lexicon';
@@ -22,6 +25,8 @@ function Lines({ opened }: { opened: SongPackage }) {
     const dispatch = useAppDispatch();
     const [pack, setPack] = useState(opened);
     const [line, setLine] = useState<Line | null>(null);
+
+    useEffect(() => hideToast, []);
 
     function close() {
         stopClip();
@@ -45,6 +50,12 @@ function Lines({ opened }: { opened: SongPackage }) {
 
     return (
         <>
+            <View className="gap-1">
+                <Text role="heading" aria-level={2} variant="title" lang={pack.song.lang}>
+                    {pack.song.title}
+                </Text>
+                <Text tone="muted">Tap a line to correct it or add a translation.</Text>
+            </View>
             <RowGroup>
                 {pack.lines.map((each) => (
                     <Row
@@ -89,7 +100,12 @@ export function EditLyricsScreen() {
             {opened === null ? (
                 <Skeleton className="h-48" />
             ) : typeof opened === 'string' ? (
-                <EmptyState icon="alert" title="These lyrics can’t be edited" detail={opened} />
+                <EmptyState
+                    icon="alert"
+                    title="These lyrics can’t be edited"
+                    detail={opened}
+                    action={{ label: 'Go back', onPress: leaveScreen }}
+                />
             ) : (
                 <Lines opened={opened} />
             )}

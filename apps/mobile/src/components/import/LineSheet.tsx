@@ -33,15 +33,19 @@ export function LineSheet({ line, onSave, onDelete, onClose }: LineSheetProps) {
                 value={text}
                 maxLength={MAX_LINE_LENGTH}
                 autoCorrect={false}
+                multiline
+                blurOnSubmit
                 error={error}
                 onChangeText={setText}
                 onSubmitEditing={save}
             />
             <Field
                 label="Translation"
-                hint="Leave it empty for a word-by-word gloss."
+                hint="Leave it empty to translate word by word."
                 value={translation}
                 maxLength={MAX_LINE_LENGTH}
+                multiline
+                blurOnSubmit
                 onChangeText={setTranslation}
                 onSubmitEditing={save}
             />
