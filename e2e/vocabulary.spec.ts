@@ -48,7 +48,7 @@ test('words come most common first, and one sheet sorts and filters them', async
     await expect(rows(page)).toHaveText(['árbol', 'canción', 'nube', 'ñu', 'oso']);
     await choose(page, 'checkbox', 'Learning');
     await expect(rows(page)).toHaveText(['árbol', 'nube', 'oso']);
-    await choose(page, 'checkbox', '2');
+    await choose(page, 'checkbox', '2 Shaky');
 
     await page.reload();
     await expect(rows(page)).toHaveText(['árbol', 'oso']);

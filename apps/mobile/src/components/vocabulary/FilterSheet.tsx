@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SongChoice } from '@/components/vocabulary/SongChoice';
 import { describeFilter } from '@/components/vocabulary/wording';
+import { RATING_NAMES } from '@/components/word/RatingRow';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setPreferences } from '@/store/preference-thunks';
 import { selectPreferences } from '@/store/selectors';
@@ -31,7 +32,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
         <View className="flex-row gap-2.5">
             <Button
                 kind="secondary"
-                label="Clear filters"
+                label="Clear"
                 disabled={describeFilter(filter) === ''}
                 onPress={() => choose(NO_FILTERS)}
             />
@@ -65,7 +66,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
                     {LEVELS.map((level) => (
                         <Chip
                             key={level}
-                            label={level}
+                            label={`${level} ${RATING_NAMES[level]}`}
                             selected={levels.includes(level)}
                             onPress={() => choose({ vocabularyLevels: toggled(levels, level) })}
                         />
