@@ -1,7 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
+import { packageOf } from '@song/core/song/testing/song-package';
 
 import { button, expect, lyricWords, openSample, rateWord, test, wordSheet } from './testing/learner';
 import { seedLibrary } from './testing/seed-library';
+import { recordOf, storeSongFiles } from './testing/store-song';
+
+const IMPORTED = packageOf([[0, 'Sale el sol']]);
+const EDITOR = `/edit/${IMPORTED.song.id}`;
 
 const ROUTES = [
     '/',
@@ -14,8 +19,17 @@ const ROUTES = [
     '/store',
     '/sign-in',
     '/licences',
+    EDITOR,
     '/nowhere',
 ];
+
+/** The button that opens a route's sheet. */
+const OPENERS = {
+    '/': 'More for Voy',
+    '/vocabulary': 'Sort and filter',
+    '/settings': /^I’m learning/,
+    [EDITOR]: /^Sale el sol/,
+};
 
 async function expectSound(page, name) {
     await page.waitForLoadState('networkidle');
@@ -27,7 +41,11 @@ async function expectSound(page, name) {
                 .map((each) => each.finished),
         ),
     );
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // The app has no frames, so axe needs no second page to gather their results.
+    const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
     expect
         .soft(
             violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`)),
@@ -48,14 +66,27 @@ for (const colorScheme of ['light', 'dark']) {
         test.afterEach(() => expect(errors).toEqual([]));
 
         test('every route opens with no console error and no axe violation', async ({ page }) => {
+            test.slow();
             await page.goto('/');
             await button(page, 'Start learning').waitFor();
             await expectSound(page, 'onboarding');
-            await seedLibrary(page, { words: 40, logs: 200, days: 20, songs: 1 });
+            await seedLibrary(page, {
+                words: 40,
+                logs: 200,
+                days: 20,
+                songs: 1,
+                records: { songs: [recordOf(IMPORTED)] },
+            });
+            await storeSongFiles(page, IMPORTED);
             for (const route of ROUTES) {
                 await page.goto(route);
                 await page.getByRole('heading', { level: 1 }).waitFor();
                 await expectSound(page, route);
+                if (route in OPENERS) {
+                    await button(page, OPENERS[route]).click();
+                    await page.getByRole('dialog').waitFor();
+                    await expectSound(page, `the sheet of ${route}`);
+                }
             }
         });
 
