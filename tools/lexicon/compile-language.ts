@@ -8,7 +8,7 @@ import { withoutAccents } from '@song/core/text/fold';
 
 import type { CompiledFile } from '../../apps/server/src/lexicon/compiled';
 import { loadSenses } from '../../apps/server/src/lexicon/content';
-import { englishKey } from '../../apps/server/src/lexicon/translate';
+import { englishKey } from '../../apps/server/src/lexicon/pivot';
 import { loadWritten } from '../../apps/server/src/lexicon/written';
 import { analyseForms, type Form } from './analyses';
 import { readAttested } from './attested';

@@ -2,7 +2,8 @@
 import type { Language } from '@song/core/language';
 import { createLexicon } from '@song/core/lexicon/create-lexicon';
 import { estimateLevel } from '@song/core/lexicon/level';
-import { decodePack, encodePack } from '@song/core/lexicon/pack';
+import { decodeEntry, decodePack, encodePack } from '@song/core/lexicon/pack';
+import { findItems, readTable } from '@song/core/lexicon/sorted-table';
 import type { Lexicon } from '@song/core/lexicon/types';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -39,6 +40,9 @@ describe('lemmas', () => {
         ['ru', 'доро́га дорога ёлка елка', 'дорога дорога ёлка ёлка'],
         ['ru', 'мой', 'мой'],
         ['de', 'Ich rufe dich morgen an', 'ich anrufen du morgen anrufen'],
+        ['en', 'She wakes up, woke him up', 'she wake up wake up wake up he wake up'],
+        ['id', 'disapu, kubangun', 'menyapu membangun'],
+        ['nl', 'afgewassen', 'afwassen'],
     ])('%s: %s', (lang, line, expected) => {
         expect(lemmas(lang, line)).toBe(expected);
     });
@@ -146,6 +150,14 @@ describe('meanings', () => {
         expect(lexicon('de').lookUpLine('Mondkatzen')).toMatchObject([
             { lemma: 'Mondkatze', pos: 'NOUN', meaning: 'moon + cat', meaningKind: 'approximate' },
         ]);
+    });
+
+    it('pivot through a related English word, and never through none', () => {
+        expect(lexicon('ru', 'tr').lookUpLine('летний')).toMatchObject([{ meaning: expect.stringContaining('yaz') }]);
+        const unmeant = [...readTable(buildPack('hu', 'en').lemmas)].filter(([, [[, , meaning]]]) => !meaning);
+        const inGerman = buildPack('hu', 'de').lemmas;
+        const pivoted = unmeant.map(([key]) => decodeEntry(key, findItems(inGerman, key)[0]).meaning);
+        expect(pivoted).not.toContain('sein');
     });
 
     it('are missing, not invented, for what is no word', () => {

@@ -1,15 +1,10 @@
 // Puts meanings into the native language: by shared sense, by dictionary pair, by pivot, or else in English.
 import type { Language } from '@song/core/language';
-import { encodePos } from '@song/core/lexicon/pack';
 import { headwordsOf, isSenseId, type SenseTable } from '@song/core/lexicon/senses';
-import { findItems, type Table } from '@song/core/lexicon/sorted-table';
-import { broadClass } from '@song/core/lexicon/tables';
 import type { Entry } from '@song/core/lexicon/types';
 import type { Gloss } from '@song/core/lexicon/written';
-import type { PartOfSpeech } from '@song/core/song/schema';
 
-import { readCompiled } from './compiled';
-import { loadWritten } from './written';
+import { createPivot } from './pivot';
 
 export type Meaning = Pick<Entry, 'meaning' | 'meaningKind'>;
 
@@ -26,48 +21,22 @@ export interface Translator {
 
 const MOST_SENSES = 2;
 
-export function englishKey(pos: PartOfSpeech, word: string): string {
-    return encodePos(broadClass(pos)) + word.toLowerCase();
-}
-
 /** A second sense is dropped where it would repeat the first. */
-function joinSenses(meanings: string[]): string {
-    const firstWords = meanings.map((meaning) => headwordsOf(meaning)[0] ?? meaning);
-    return meanings
+function joinSenses(meanings: (string | undefined)[]): string {
+    const found = meanings.filter((meaning): meaning is string => Boolean(meaning));
+    const firstWords = found.map((meaning) => headwordsOf(meaning)[0] ?? meaning);
+    return found
         .filter((_, index) => firstWords.indexOf(firstWords[index]) === index)
         .slice(0, MOST_SENSES)
         .join('; ');
 }
 
-function writtenByEnglish(native: Language, senses: SenseTable): Map<string, string> {
-    const words = new Map<string, string>();
-    const add = (pos: PartOfSpeech, english: string, word: string) => {
-        const key = englishKey(pos, headwordsOf(english)[0] ?? '');
-        words.set(key, words.get(key) ?? word);
-    };
-    const { glosses } = loadWritten(native, senses);
-    for (const { pos, meanings } of glosses) {
-        meanings
-            .flatMap((id) => (id.includes(':') ? [] : (senses.get(id) ?? [])))
-            .forEach(({ words: cells }) => add(pos, cells.en, cells[native]));
-    }
-    for (const place of [0, 1]) {
-        for (const { pos, lemma, meanings } of glosses.filter((gloss) => place < gloss.meanings.length)) {
-            add(pos, senses.get(meanings[place])?.words.en ?? meanings[place], lemma);
-        }
-    }
-    return words;
+function approximate(meaning: string | undefined): Meaning | undefined {
+    return meaning ? { meaning, meaningKind: 'approximate' } : undefined;
 }
 
 export function createTranslator(lang: Language, native: Language, senses: SenseTable): Translator {
-    const tables = native === 'en' ? null : readCompiled(native);
-    const byEnglish = native === 'en' ? null : writtenByEnglish(native, senses);
-    const find = (table: Table | undefined, key: string): string | undefined => table && findItems(table, key)[0]?.[0];
-
-    function pivot(pos: PartOfSpeech, english: string): string | undefined {
-        const keys = headwordsOf(english).map((word) => englishKey(pos, word));
-        return keys.map((key) => byEnglish?.get(key) ?? find(tables?.byEnglish, key)).find(Boolean);
-    }
+    const pivot = native === 'en' ? null : createPivot(native, senses);
 
     /** An English word is no meaning for itself, but its synonym is. */
     function inEnglish(lemma: string, english: string | null): Meaning {
@@ -79,41 +48,50 @@ export function createTranslator(lang: Language, native: Language, senses: Sense
     }
 
     function compiled({ lemma, pos, meaning, meaningKind, sense, direct }: Entry & Links): Meaning {
-        if (native === 'en') {
+        if (!pivot) {
             return { meaning, meaningKind };
         }
         if (direct) {
             return { meaning: direct, meaningKind: 'exact' };
         }
-        const written = byEnglish?.get(englishKey(pos, headwordsOf(meaning ?? '')[0] ?? ''));
-        const word = written ?? find(tables?.bySense, sense) ?? pivot(pos, meaning ?? '');
-        return word ? { meaning: word, meaningKind: 'approximate' } : inEnglish(lemma, meaning);
+        const english = meaning ?? '';
+        const word =
+            pivot.written(pos, english) ??
+            pivot.bySense(sense) ??
+            pivot.alike(pos, english) ??
+            pivot.related(pos, english);
+        return approximate(word) ?? inEnglish(lemma, meaning);
     }
 
     function written({ lemma, pos, meanings }: Gloss, known?: Entry & Links): Meaning {
         const usable = meanings.filter((meaning) => senses.has(meaning) || !isSenseId(meaning));
-        const shared = usable.flatMap((id) => senses.get(id)?.words[native] ?? []);
-        const english = usable.map((id) => senses.get(id)?.words.en ?? id);
         if (usable.length === 0) {
             return known ? compiled(known) : inEnglish(lemma, null);
         }
-        if (native === 'en' || senses.has(usable[0])) {
-            return { meaning: joinSenses(native === 'en' ? english : shared), meaningKind: 'exact' };
+        const english = usable.map((id) => senses.get(id)?.words.en ?? id);
+        if (!pivot) {
+            return { meaning: joinSenses(english), meaningKind: 'exact' };
+        }
+        const shared = usable.map((id) => senses.get(id)?.words[native]);
+        const pivoted = english.map((word, at) => shared[at] ?? pivot.alike(pos, word));
+        if (shared[0]) {
+            const meaning = joinSenses(pivoted);
+            return { meaning, meaningKind: meaning === joinSenses(shared) ? 'exact' : 'approximate' };
         }
         if (known?.direct) {
-            return { meaning: joinSenses([known.direct, ...shared]), meaningKind: 'exact' };
+            return {
+                meaning: joinSenses([known.direct, ...shared, pivot.written(pos, english[0])]),
+                meaningKind: 'exact',
+            };
         }
         const agrees = known?.meaning?.split('; ').some((word) => english.includes(word));
-        const bySense = agrees ? find(tables?.bySense, known?.sense ?? '') : undefined;
-        const first = byEnglish?.get(englishKey(pos, english[0])) ?? bySense ?? pivot(pos, english.join(';'));
-        const words = [...(first ? [first] : []), ...shared];
-        if (words.length > 0) {
-            return { meaning: joinSenses(words), meaningKind: 'approximate' };
-        }
+        const first = pivot.written(pos, english[0]) ?? (known && agrees ? pivot.bySense(known.sense) : undefined);
         const fallback = known && compiled(known);
-        return fallback?.meaning && fallback.meaningKind !== 'english'
-            ? fallback
-            : inEnglish(lemma, joinSenses(english));
+        return (
+            approximate(joinSenses([first ?? pivoted[0], ...pivoted.slice(1)])) ??
+            approximate(pivot.related(pos, english.join(';'))) ??
+            (fallback?.meaning && fallback.meaningKind !== 'english' ? fallback : inEnglish(lemma, joinSenses(english)))
+        );
     }
 
     return { written, compiled };

@@ -3,7 +3,7 @@ import { foldForm, normalise } from '../text/fold';
 import { tokenise } from '../text/tokenise';
 import { type Candidate, chooseReadings } from './context';
 import { grammarOf } from './grammar';
-import { joinExpressions, joinSeparableVerbs } from './joined';
+import { joinExpressions, joinPhrasalVerbs, joinSeparableVerbs } from './joined';
 import { type Pack, tableKey } from './pack';
 import { contractedReadings, readingsOf } from './readings';
 import { rarity, withRelatedMeaning } from './related';
@@ -74,6 +74,7 @@ export function createLexicon(pack: Pack): Lexicon {
         if (grammar.particles.size > 0) {
             joinSeparableVerbs(pack, grammar, words, entries);
         }
+        joinPhrasalVerbs(pack, grammar, words, entries);
         joinExpressions(pack, words, entries);
         return tokens.map(({ surface, offset }, index) => {
             const { lemma, pos, rank, meaning, meaningKind } = explain(entries[index]);

@@ -34,6 +34,8 @@ export interface Grammar {
     bareCompounds: boolean;
     /** The parts of separable verbs. */
     particles: Set<string>;
+    /** Adverbs that make one verb with the verb before them, written apart. */
+    phrasal: Set<string>;
 }
 
 type Written = Partial<
@@ -54,6 +56,7 @@ const WRITTEN: Record<Language, Written> = {
             "i we they he she to don't didn't doesn't can't won't can will would could should must i'll gonna wanna",
         sung: "in>ing in'>ing",
         clitics: "'s 'll 'd 've 're n't",
+        phrasal: 'up out off down away back apart',
         prefixes: 're co over',
         derivations: 'ly>-,le ily>y ness>- iness>y er>-,e ing>-,e ed>-,e ment>- ation>e,ate ic>y,- al>- y>-,e ful>-',
         links: '->-',
@@ -114,6 +117,7 @@ const WRITTEN: Record<Language, Written> = {
         beforeVerb: 'att jag du han hon vi ska kan vill måste',
         sung: "'>de,g,t",
         clitics: 's',
+        phrasal: 'upp ut ner ned in bort fram tillbaka ihåg ihop iväg sönder slut',
         prefixes: 'av an upp ut in med om på till för be åter',
         derivations: 't>- vis>- en>- het>- ning>a ing>a are>a ande>a ende>a ad>a d>a lig>-,a ig>-,a isk>i,ik,- bar>a',
         links: '->-,a,e s>-,e e>- o>a u>a',
@@ -122,6 +126,7 @@ const WRITTEN: Record<Language, Written> = {
         beforeVerb: 'å jeg du han hun vi skal kan vil må',
         sung: "'>r,g,t",
         clitics: 's',
+        phrasal: 'opp ut ned inn bort fram frem tilbake vekk',
         prefixes: 'av an opp ut inn med om på til for be gjen',
         derivations: 't>-,e vis>- het>- ning>e ing>e else>e er>e,- ende>e et>e lig>-,e ig>-,e isk>i,ikk,- bar>e',
         links: '->-,e s>- e>-',
@@ -130,6 +135,7 @@ const WRITTEN: Record<Language, Written> = {
         beforeVerb: 'jeg du han hun vi skal kan vil må',
         sung: "'>r,e,ve,ge,de",
         clitics: 's',
+        phrasal: 'op ud ned ind bort frem tilbage væk',
         prefixes: 'af an op ud ind med om på til for be gen',
         derivations: 't>-,e vis>- hed>- ning>e ing>e else>e er>e,- ende>e et>e lig>-,e ig>-,e isk>i,ik,- bar>e',
         links: '->-,e s>- e>-',
@@ -251,6 +257,7 @@ export function grammarOf(lang: Language): Grammar {
         links: swaps(written.links),
         bareCompounds: lang === 'hu',
         particles: new Set(list(written.particles)),
+        phrasal: new Set(list(written.phrasal)),
     };
 }
 

@@ -1,4 +1,4 @@
-// Words that open as one entry: the parts of a separable verb, and the words of a fixed expression.
+// Words that open as one entry: the parts of a separable or phrasal verb, and the words of a fixed expression.
 import type { Candidate } from './context';
 import type { Grammar } from './grammar';
 import { decodeEntry, type Pack } from './pack';
@@ -20,6 +20,21 @@ export function joinSeparableVerbs(pack: Pack, grammar: Grammar, words: Candidat
             }
         } else if (entries[index].pos === 'VERB') {
             verb = index;
+        }
+    });
+}
+
+/** `gave up` and `let me down` open one verb from either word. Only a pronoun may stand between them. */
+export function joinPhrasalVerbs(pack: Pack, grammar: Grammar, words: Candidate[], entries: Entry[]): void {
+    words.forEach(({ form, opensClause }, index) => {
+        if (opensClause || !grammar.phrasal.has(form)) {
+            return;
+        }
+        const verb = index - (entries[index - 1].pos === 'PRON' && !words[index - 1].opensClause ? 2 : 1);
+        const joined =
+            entries[verb].pos === 'VERB' && entryAs(entriesAt(pack, `${entries[verb].lemma} ${form}`), 'VERB');
+        if (joined && joined.meaning) {
+            entries[verb] = entries[index] = { ...joined, rank: joined.rank ?? entries[verb].rank };
         }
     });
 }

@@ -3,6 +3,7 @@ import type { PartOfSpeech } from '../song/schema';
 import { withoutAccents } from '../text/fold';
 import { type Grammar, hostsOf, swapEndings } from './grammar';
 import { applyEdit, decodeInflection, type Inflection, type Pack, tableKey } from './pack';
+import { prefixedVerb } from './prefixed';
 import { rarity, splitCompound, withCompoundMeaning } from './related';
 import { findItems } from './sorted-table';
 import { withSuffixKept } from './suffixed';
@@ -178,6 +179,12 @@ function unlistedReadings(pack: Pack, grammar: Grammar, form: string): Reading[]
 
 function plainReadings(pack: Pack, grammar: Grammar, form: string): Reading[] {
     const listed = listedReadings(pack, form);
+    // The tables take an Indonesian passive to its root, which may mean something else.
+    const toRoot = pack.lang === 'id' && listed[0]?.entry.lemma !== form && findItems(pack.core, form).length === 0;
+    const prefixed = toRoot || !isMeant(listed) ? prefixedVerb(pack, grammar, form) : [];
+    if (prefixed.length > 0) {
+        return prefixed;
+    }
     if (isMeant(listed) && rarity(listed[0].entry) < RARE_RANK) {
         return listed;
     }

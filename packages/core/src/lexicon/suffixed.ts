@@ -7,8 +7,8 @@ import { bareEntry, entriesAt, listedReadings, type Reading } from './tables';
 import type { Entry } from './types';
 
 const SHORTEST_STEM = 2;
-/** -sız "without", -lık "-ness" and -lı "with". In `özlüyor` the vowel belongs to the tense. */
-const SUFFIX = /s[ıiuü]z|l[ıiuü][kğ]|l[ıiuü](?!yor)/g;
+/** -sız "without", -lık "-ness" and -lı "with". In `özlüyor` and `yapılır` the vowel belongs to the verb's ending. */
+const SUFFIX = /s[ıiuü]z|l[ıiuü][kğ]|l[ıiuü](?!yor|[rpş])/g;
 const ENDS_IN_SUFFIX = new RegExp(`(${SUFFIX.source})$`);
 /** The headwords that say what -sız and -lı mean. */
 const WITHOUT = 'olmadan';
