@@ -123,7 +123,7 @@ test('the slider stays in reach of the known words, and the song shows the mix i
     await page.getByRole('radio', { name: 'Sea' }).click();
     await expect(page.getByRole('radio', { name: 'Sea' })).toBeChecked();
     await expect(button(page, 'Generate')).toBeEnabled();
-    const lowest = Number(/\d+/.exec(await page.getByText(/this song can be/).innerText()));
+    const lowest = Number(/\d+/.exec(await page.getByText(/^With the words you know/).innerText()));
     expect(lowest).toBeGreaterThan(0);
     await page.getByRole('slider').press('End');
     await page.getByRole('slider').press('Home');

@@ -12,9 +12,9 @@ interface MixSliderProps {
 }
 
 function reachText({ min, max }: MixRange): string {
-    const range = min === max ? `${min}%` : `${min}% to ${max}%`;
+    const range = min === max ? `will be ${min}%` : `can be ${min}% to ${max}%`;
     const advice = min > 0 ? ' To go lower, rate more words 3, 4 or Known.' : '';
-    return `With the words you know, this song can be ${range} new.${advice}`;
+    return `With the words you know, this song ${range} new.${advice}`;
 }
 
 export function MixSlider({ range, value, onChange }: MixSliderProps) {
