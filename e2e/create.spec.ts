@@ -22,13 +22,7 @@ async function openCreate(page: Page, balance: number, knownWords: string[] = []
     await openCreateFromHome(page);
     await button(page, 'Sign in to generate').click();
     await completeSignIn(page, balance);
-    // A fresh server builds its dictionary for the first form, which on a busy machine outlasts the app's patience.
-    await expect(async () => {
-        if (await button(page, 'Retry').isVisible()) {
-            await button(page, 'Retry').click();
-        }
-        await expect(page.getByRole('slider')).toBeVisible({ timeout: 1000 });
-    }).toPass(SUNG);
+    await expect(page.getByRole('slider')).toBeVisible(SUNG);
     await expect(page.getByText(`Balance: ${balance} credits`)).toBeVisible();
 }
 

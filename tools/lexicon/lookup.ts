@@ -15,6 +15,19 @@ if (!lang || !native || lang === native) {
     process.exit(2);
 }
 
+const LONGEST_LINE_BYTES = 100_000;
+let lineBytes = 0;
+// readline would hold a line of any length in memory.
+process.stdin.on('data', (chunk: Buffer) => {
+    for (const byte of chunk) {
+        lineBytes = byte === 10 || byte === 13 ? 0 : lineBytes + 1;
+        if (lineBytes > LONGEST_LINE_BYTES) {
+            console.error(`A line is longer than ${LONGEST_LINE_BYTES / 1000} KB. Split it into shorter lines.`);
+            process.exit(1);
+        }
+    }
+});
+
 const lexicon = createLexicon(buildPack(lang, native));
 for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     const words = lexicon.lookUpLine(line).map(({ surface, lemma, pos, rank, meaning }) => {

@@ -54,6 +54,9 @@ async function inNativeLanguage(pack: SongPackage, native: Language): Promise<So
     }
 }
 
+/** An imported song's record came from another device or a backup, without its audio. */
+export class AudioElsewhereError extends Error {}
+
 interface Opening extends Pick<Download, 'signal' | 'onProgress'> {
     /** Fetch the song again although it is stored, as when its audio won't load. */
     afresh?: boolean;
@@ -78,7 +81,7 @@ export function openSong(songId: string, { afresh, signal, onProgress }: Opening
             return stored;
         }
         if (source === 'import') {
-            throw new Error('This song’s audio is not on this device. Import the file here to play it.');
+            throw new AudioElsewhereError('This song’s audio is not on this device. Import the file here to play it.');
         }
         try {
             onProgress?.(0);

@@ -14,7 +14,7 @@ const claimsSchema = z.object({ sub: z.string().min(1), nonce: z.string(), email
 const tokensSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
 const failureSchema = z.object({ error: z.string() });
 
-const rejected = () => new Refusal(400, 'apple_rejected', "Apple couldn't confirm that sign-in. Try again.");
+const rejected = () => new Refusal(400, 'apple_rejected', 'Apple couldn’t confirm that sign-in. Try again.');
 
 /** jose reports a bad token and a failure to fetch Apple's keys through the same family of errors. */
 const blamesToken = (error: unknown) =>

@@ -56,6 +56,6 @@ export async function redeemCode(db: Db, email: string, code: string) {
         .where(and(forEmail, eq(signInCodes.codeHash, hashOf(email, code))))
         .returning({ email: signInCodes.email });
     if (redeemed.length === 0) {
-        throw new Refusal(400, 'wrong_code', "That code isn't right. Check it and try again.");
+        throw new Refusal(400, 'wrong_code', 'That code isn’t right. Check it and try again.');
     }
 }

@@ -36,7 +36,7 @@ export const accountRoutes: FastifyPluginAsyncZod<Services> = async (app, servic
             }
             await mailer.sendCode(email, await issueCode(db, email)).catch((error: unknown) => {
                 log.error(error);
-                throw new Refusal(502, 'mail_failed', "The code couldn't be sent. Check the address and try again.");
+                throw new Refusal(502, 'mail_failed', 'The code couldn’t be sent. Check the address and try again.');
             });
             return reply.status(202).send({ delivery: mailer.delivery });
         },
@@ -54,7 +54,7 @@ export const accountRoutes: FastifyPluginAsyncZod<Services> = async (app, servic
         },
         async ({ body }) => {
             if (!apple) {
-                throw new Refusal(501, 'apple_off', "This server isn't set up for Apple sign-in. Use your email.");
+                throw new Refusal(501, 'apple_off', 'This server isn’t set up for Apple sign-in. Use your email.');
             }
             return startSession((await store).db, await apple.verify(body));
         },

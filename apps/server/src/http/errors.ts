@@ -13,13 +13,13 @@ export class Refusal extends Error {
     }
 }
 
-export const notFound = (thing: string) => new Refusal(404, 'not_found', `That ${thing} doesn't exist.`);
+export const notFound = (thing: string) => new Refusal(404, 'not_found', `That ${thing} doesn’t exist.`);
 
 const BY_STATUS: Record<number, ApiErrorBody> = {
-    404: { code: 'not_found', message: "That address doesn't exist." },
+    404: { code: 'not_found', message: 'That address doesn’t exist.' },
     413: { code: 'too_large', message: 'That request is too large.' },
     415: { code: 'not_json', message: 'Send the request as JSON.' },
-    416: { code: 'bad_range', message: "That part of the file doesn't exist." },
+    416: { code: 'bad_range', message: 'That part of the file doesn’t exist.' },
     429: { code: 'too_many_requests', message: 'Too many requests. Wait a minute and try again.' },
 };
 
@@ -37,7 +37,7 @@ function toRefusal(error: FastifyError): Refusal {
     if (status >= 500) {
         return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
     }
-    const { code, message } = BY_STATUS[status] ?? { code: 'invalid', message: "That request couldn't be read." };
+    const { code, message } = BY_STATUS[status] ?? { code: 'invalid', message: 'That request couldn’t be read.' };
     return new Refusal(status, code, message);
 }
 

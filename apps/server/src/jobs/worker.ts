@@ -15,7 +15,7 @@ import { lemmaIdsOf, type Lyrics, type Writer } from '../writers/writer';
 import { advance, settle, unsettledAttempts, type JobRow, type Outcome } from './jobs';
 import { briefOf } from './request';
 
-const failure = (reason = "The song couldn't be made.") => ({ error: `${reason} Your credits are back.` });
+const failure = (reason = 'The song couldn’t be made.') => ({ error: `${reason} Your credits are back.` });
 
 async function ownLyrics({ request: { lyrics = '', lang, native }, song }: JobRow, writer: Writer): Promise<Lyrics> {
     const lines = splitLyrics(lyrics);

@@ -138,7 +138,7 @@ export function createModelWriter(ask: AskModel, onError: (error: unknown) => vo
             arrangement = arrangeToMix([...proposed.values(), ...spare], known, newRatio);
         }
         if (!arrangement) {
-            throw new Refusal(502, 'writer_failed', "The writer couldn't make this song with that mix of new words.");
+            throw new Refusal(502, 'writer_failed', 'The writer couldn’t make this song with that mix of new words.');
         }
         const lines = linesOf(arrangement);
         return { title: title || lines[0].text, lines };

@@ -65,7 +65,7 @@ export const LyricWord = memo(function LyricWord({
             role="button"
             aria-label={`${text}, ${MARKS[mark].spoken}`}
             onPress={() => session.tapWord(line, word)}
-            className={`shrink px-0.5 pt-0.5 font-song text-lyric ${MARKS[mark].shape} ${fillOf(mark, sung, selected)}`}
+            className={`max-w-full shrink px-0.5 pt-0.5 font-song text-lyric ${MARKS[mark].shape} ${fillOf(mark, sung, selected)}`}
             {...platformProps}
         >
             {text}

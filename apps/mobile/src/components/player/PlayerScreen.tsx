@@ -6,17 +6,17 @@ import { View } from 'react-native';
 
 import { Player } from '@/components/player/Player';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Header } from '@/components/ui/Header';
+import { Header, leaveScreen } from '@/components/ui/Header';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { isOffline } from '@/services/api/client';
+import { ApiError, isOffline } from '@/services/api/client';
 import { bundledSample } from '@/services/songs/samples';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectPreferences } from '@/store/selectors';
 import { selectCatalogue } from '@/store/songs-slice';
-import { openSong } from '@/store/songs-thunks';
+import { AudioElsewhereError, openSong } from '@/store/songs-thunks';
 import { errorMessage } from '@/utils/format';
 
 type Opening =
@@ -30,6 +30,11 @@ interface Attempt {
     lineId?: string;
     afresh: boolean;
     onRetry: (afresh: boolean) => void;
+}
+
+/** Trying again can't help. */
+function isGone(error: unknown): boolean {
+    return error instanceof AudioElsewhereError || (error instanceof ApiError && error.status === 404);
 }
 
 function Waiting({ share }: { share: number | null }) {
@@ -104,7 +109,7 @@ function SongOpener({ songId, lineId, afresh, onRetry }: Attempt) {
                         icon="alert"
                         title="This song can’t be opened"
                         detail={errorMessage(opening.error)}
-                        action={retry}
+                        action={isGone(opening.error) ? { label: 'Go back', onPress: leaveScreen } : retry}
                     />
                 )}
             </Screen>

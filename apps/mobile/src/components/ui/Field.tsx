@@ -1,4 +1,5 @@
-// A labelled text input, with its hint or error beneath.
+// A labelled text input, with its hint or error beneath. Each has a cap, since laying out a huge paste hangs the app.
+import { LONGEST_DRAFT } from '@song/core/api/jobs';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -20,6 +21,7 @@ export function Field({ label, hint, error, multiline, className, ...input }: Fi
             <Text variant="label">{label}</Text>
             <TextInput
                 aria-label={label}
+                maxLength={LONGEST_DRAFT}
                 multiline={multiline}
                 textAlignVertical={multiline ? 'top' : 'center'}
                 placeholderTextColor={colors.muted}
@@ -54,6 +56,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
             <TextInput
                 aria-label={label}
                 placeholder={label}
+                maxLength={LONGEST_DRAFT}
                 placeholderTextColor={colors.muted}
                 value={value}
                 onChangeText={onChangeText}

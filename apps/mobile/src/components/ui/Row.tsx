@@ -49,7 +49,7 @@ export function Row({ label, detail, value, icon, destructive, disabled, onPress
                 ) : null}
             </View>
             {value ? (
-                <Text tone="muted" className="shrink text-right">
+                <Text tone="muted" className="max-w-1/2 text-right">
                     {value}
                 </Text>
             ) : null}

@@ -7,9 +7,11 @@ import type { ZodType } from 'zod';
 import { unlessCancelled } from '@/utils/cancel';
 
 /** A browser talks to the server that served it. */
-export const API_URL = Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000');
+const API_URL = Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000');
 
 const SILENCE_MS = 10_000;
+/** For calls that may make the server build a word pack first. */
+export const PACK_BUILD_MS = 30_000;
 
 export class ApiError extends Error {
     constructor(
@@ -22,6 +24,8 @@ export class ApiError extends Error {
         super(message);
     }
 }
+
+const unreadable = () => new ApiError('bad-reply', 'The server’s answer could not be read. Try again.', 200);
 
 export function isOffline(error: unknown): boolean {
     return error instanceof ApiError && (error.code === 'unreachable' || error.code === 'timeout');
@@ -119,7 +123,8 @@ async function exchange(path: string, token: string | null | undefined, options:
         ) {
             throw new Error('The answer was cut short.');
         }
-        return { ok: response.ok, status: response.status, bytes };
+        const isPage = Boolean(response.headers.get('content-type')?.startsWith('text/html'));
+        return { ok: response.ok, status: response.status, isPage, bytes };
     } catch {
         if (signal?.aborted) {
             throw new ApiError('cancelled', 'Cancelled.');
@@ -136,7 +141,11 @@ async function exchange(path: string, token: string | null | undefined, options:
 
 export async function fetchBytes(path: string, options: CallOptions = {}): Promise<Uint8Array> {
     const token = options.signedIn ? await session?.token() : null;
-    const { ok, status, bytes } = await exchange(path, token, options);
+    const { ok, status, isPage, bytes } = await exchange(path, token, options);
+    // A network's sign-in page answers every address, and would be kept as audio.
+    if (ok && isPage) {
+        throw unreadable();
+    }
     if (ok) {
         return bytes;
     }
@@ -159,7 +168,7 @@ export async function fetchJson<Value>(
 ): Promise<Value> {
     const value = parseReply(await fetchBytes(path, options), schema);
     if (value === undefined) {
-        throw new ApiError('bad-reply', 'The server’s answer could not be read. Try again.', 200);
+        throw unreadable();
     }
     return value;
 }

@@ -7,12 +7,12 @@ import {
     type ReachRequest,
 } from '@song/core/api/jobs';
 
-import { fetchJson } from './client';
+import { fetchJson, PACK_BUILD_MS } from './client';
 
 const jobPath = (id: string) => `/jobs/${encodeURIComponent(id)}`;
 
 export const fetchReach = (body: ReachRequest, signal: AbortSignal) =>
-    fetchJson('/reach', reachSchema, { method: 'POST', body, signal });
+    fetchJson('/reach', reachSchema, { method: 'POST', body, signal, timeoutMs: PACK_BUILD_MS });
 
 export const startJob = (body: CreateJobInput) =>
     fetchJson('/jobs', jobReplySchema, { method: 'POST', body, signedIn: true });

@@ -4,7 +4,7 @@ import { createLexicon } from '@song/core/lexicon/create-lexicon';
 import { decodePack, type Pack, type PackInfo, packInfoSchema } from '@song/core/lexicon/pack';
 import type { Lexicon } from '@song/core/lexicon/types';
 
-import { ApiError, fetchBytes, fetchJson } from '@/services/api/client';
+import { ApiError, fetchBytes, fetchJson, PACK_BUILD_MS } from '@/services/api/client';
 import { files } from '@/services/files';
 
 type OnProgress = (share: number) => void;
@@ -17,8 +17,6 @@ interface Loading {
 }
 
 const ROOT = 'lexicon';
-/** The server builds a pack when it is first asked for. */
-const BUILD_MS = 30_000;
 
 /** Only one pair is in memory at a time. */
 let current: Loading | null = null;
@@ -36,7 +34,7 @@ async function readStored(pair: string): Promise<Pack | null> {
 }
 
 function fetchInfo(pair: string): Promise<PackInfo> {
-    return fetchJson(`/lexicon/${pair}`, packInfoSchema, { timeoutMs: BUILD_MS });
+    return fetchJson(`/lexicon/${pair}`, packInfoSchema, { timeoutMs: PACK_BUILD_MS });
 }
 
 /** The file is written as bytes and read back as text, which leaves the decoding to the platform. */
