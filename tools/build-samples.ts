@@ -1,7 +1,7 @@
 // Sings each language's sample song into the app's assets. Run it after a change to that song or to the singer.
 import { LANGUAGES, VARIANTS, type Variant } from '@song/core/language';
 import { foldSample } from '@song/core/song/sample';
-import { copyFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 
 import { createCatalogue } from '../apps/server/src/catalogue/catalogue';
 import { readConfig } from '../apps/server/src/config';
@@ -20,8 +20,8 @@ async function buildSample(variant: Variant): Promise<string[]> {
         packages.push(await catalogue.package(listed.id, native));
     }
     await writeFile(`${FOLDER}/${variant}.lyrics`, JSON.stringify(foldSample(packages)));
-    await copyFile(await catalogue.file(listed.id, 'audio'), `${FOLDER}/${variant}-song.mp3`);
-    await copyFile(await catalogue.file(listed.id, 'clips'), `${FOLDER}/${variant}-words.mp3`);
+    await writeFile(`${FOLDER}/${variant}-song.mp3`, await catalogue.track(listed.id, 'audio'));
+    await writeFile(`${FOLDER}/${variant}-words.mp3`, await catalogue.track(listed.id, 'clips'));
     console.log(`${variant}: ${listed.title}`);
     const assets = `lyrics: require('./${variant}.lyrics'), audio: require('./${variant}-song.mp3'), clips: require('./${variant}-words.mp3')`;
     return [

@@ -78,10 +78,11 @@ export function createCatalogue({
             return packageOf(song, native, lookedUp, await recordings.timings(key));
         },
 
-        /** The path of an MP3 file. Waits for the render. */
-        async file(id: string, track: Track): Promise<string> {
+        /** An MP3 file's bytes. Waits for the render. */
+        async track(id: string, track: Track): Promise<Buffer> {
             const { key, sheet } = find(id);
-            return join(await recordings.ensure(key, sheet), `${track}.mp3`);
+            await recordings.ensure(key, sheet);
+            return recordings.track(key, track);
         },
 
         /** Renders the variant's songs one at a time, at low priority. The app already holds the sample. */

@@ -3,12 +3,11 @@ import { accentSchema, languageSchema, splitVariant, VARIANTS } from '@song/core
 import { catalogueSchema, songIdSchema, songPackageSchema } from '@song/core/song/schema';
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { basename, dirname } from 'node:path';
 import { z } from 'zod';
 
 import { requireSession, security } from '../accounts/guard';
 import { refusals } from '../http/create-app';
-import { mp3Response, sendMp3 } from '../http/mp3';
+import { inMemory, mp3Response, sendMp3 } from '../http/mp3';
 import { createdPackage, createdTrack, isCreatedSongId } from '../jobs/created-song';
 import type { Services } from '../services';
 import { TRACKS } from '../singing/recording';
@@ -78,8 +77,7 @@ export const songRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
                     reply.header('cache-control', 'private, no-store');
                     return sendMp3(reply, await createdTrack(await ownerOf(request), id, track));
                 }
-                const file = await catalogue.file(id, track);
-                return reply.sendFile(basename(file), dirname(file));
+                return sendMp3(reply, inMemory(await catalogue.track(id, track)));
             },
         );
     }

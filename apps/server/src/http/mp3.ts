@@ -1,4 +1,4 @@
-// Sends audio that isn't a file, whole or the one range that a player asks for.
+// Sends audio, whole or the one range that a player asks for.
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import { z } from 'zod';
@@ -9,6 +9,10 @@ import { Refusal } from './errors';
 export interface Bytes {
     size: number;
     read(start: number, length: number): Promise<Uint8Array>;
+}
+
+export function inMemory(bytes: Uint8Array): Bytes {
+    return { size: bytes.length, read: async (start, length) => bytes.subarray(start, start + length) };
 }
 
 const mp3 = { content: { 'audio/mpeg': { schema: z.file() } } };

@@ -1,13 +1,13 @@
 // A job's life in the database. Each attempt reserves the cost once, and is settled once: committed or refunded.
 import { SONG_COST } from '@song/core/api/credits';
-import type { Job, JobState } from '@song/core/api/jobs';
+import type { JobReply, JobState } from '@song/core/api/jobs';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { signedOut } from '../accounts/sessions';
 import { lockAccount, post } from '../credits/ledger';
 import type { Db } from '../db/database';
 import type { Attempt } from '../db/queue';
-import { createdSongs, idempotencyKeys, jobs } from '../db/schema';
+import { accounts, createdSongs, idempotencyKeys, jobs } from '../db/schema';
 import { sha256 } from '../hash';
 import { notFound, Refusal } from '../http/errors';
 import type { Store } from '../services';
@@ -40,10 +40,12 @@ const referenceOf = ({ jobId, attempt }: Attempt) => `${jobId}:${attempt}`;
 const isUnsettled = ({ jobId, attempt }: Attempt) =>
     and(eq(jobs.id, jobId), eq(jobs.attempt, attempt), inArray(jobs.state, UNSETTLED));
 
-export async function findJob(db: Db, accountId: string, id: string): Promise<Job> {
+/** Job and balance are read in one statement, so the balance includes any refund that the state implies. */
+export async function findJob(db: Db, accountId: string, id: string): Promise<JobReply> {
     const [job] = await db
-        .select(shown)
+        .select({ ...shown, balance: accounts.balance })
         .from(jobs)
+        .innerJoin(accounts, eq(accounts.id, jobs.accountId))
         .where(and(eq(jobs.id, id), eq(jobs.accountId, accountId)));
     if (!job) {
         throw notFound('song');
@@ -51,13 +53,15 @@ export async function findJob(db: Db, accountId: string, id: string): Promise<Jo
     return job;
 }
 
-export function listJobs(db: Db, accountId: string): Promise<Job[]> {
-    return db
-        .select(shown)
-        .from(jobs)
-        .where(eq(jobs.accountId, accountId))
+export async function listJobs(db: Db, accountId: string) {
+    const rows = await db
+        .select({ job: shown, balance: accounts.balance })
+        .from(accounts)
+        .leftJoin(jobs, eq(jobs.accountId, accounts.id))
+        .where(eq(accounts.id, accountId))
         .orderBy(desc(jobs.createdAt))
         .limit(LISTED_JOBS);
+    return { jobs: rows.flatMap(({ job }) => job ?? []), balance: rows.at(0)?.balance ?? 0 };
 }
 
 export function unsettledAttempts(db: Db): Promise<Attempt[]> {

@@ -6,14 +6,12 @@ import {
     reachRequestSchema,
     reachSchema,
     retryJobSchema,
-    type JobReply,
 } from '@song/core/api/jobs';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
 import { requireSession, security } from '../accounts/guard';
-import { balanceOf } from '../credits/ledger';
 import { perMinute, refusals } from '../http/create-app';
 import type { Services } from '../services';
 import { createJob, findJob, jobStartedBy, listJobs, retryJob } from './jobs';
@@ -29,11 +27,7 @@ export const jobRoutes: FastifyPluginAsyncZod<Services> = async (app, services) 
     const { rates } = services.config;
     const onRequest = requireSession(services);
 
-    /** The balance is read last, so it includes any refund that the job's state implies. */
-    async function jobReply(accountId: string, id: string): Promise<JobReply> {
-        const { db } = await store;
-        return { ...(await findJob(db, accountId, id)), balance: await balanceOf(db, accountId) };
-    }
+    const jobReply = async (accountId: string, id: string) => findJob((await store).db, accountId, id);
 
     app.post(
         '/reach',
@@ -79,10 +73,7 @@ export const jobRoutes: FastifyPluginAsyncZod<Services> = async (app, services) 
             onRequest,
             schema: { summary: "The learner's latest jobs", security, response: { 200: jobListSchema, ...refusals } },
         },
-        async ({ accountId }) => {
-            const { db } = await store;
-            return { jobs: await listJobs(db, accountId), balance: await balanceOf(db, accountId) };
-        },
+        async ({ accountId }) => listJobs((await store).db, accountId),
     );
 
     app.get('/jobs/:id', { onRequest, schema: { summary: "A job's state", security, params, response } }, (request) =>

@@ -4,7 +4,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { LRUCache } from 'lru-cache';
 
 import { perMinute } from '../http/create-app';
-import { mp3Response, sendMp3 } from '../http/mp3';
+import { inMemory, mp3Response, sendMp3 } from '../http/mp3';
 import type { Services } from '../services';
 
 const CACHE_BYTES = 16 * 1024 * 1024;
@@ -26,10 +26,7 @@ export const speechRoutes: FastifyPluginAsyncZod<Services> = async (app, { confi
         async ({ query: { variant, text } }, reply) => {
             const mp3 = await spoken.forceFetch(`${variant} ${text}`, { context: () => studio.speak(variant, text) });
             reply.header('cache-control', 'private, max-age=86400');
-            return sendMp3(reply, {
-                size: mp3.length,
-                read: async (start, length) => mp3.subarray(start, start + length),
-            });
+            return sendMp3(reply, inMemory(mp3));
         },
     );
 };
