@@ -1,4 +1,5 @@
 // Asks an OpenAI-compatible model server (llama.cpp, Ollama) for JSON of a given shape.
+import { LANGUAGE_NAMES, type Language } from '@song/core/language';
 import { z } from 'zod';
 
 import type { Config } from '../config';
@@ -28,6 +29,9 @@ function parseJson(text: string): unknown {
         return null;
     }
 }
+
+/** A language as a prompt names it. */
+export const nameOf = (lang: Language) => LANGUAGE_NAMES[lang].english;
 
 export function createModelClient({ url, model, key }: NonNullable<Config['writer']>): AskModel {
     const endpoint = `${url.replace(/(\/v1)?\/*$/, '')}/v1/chat/completions`;
