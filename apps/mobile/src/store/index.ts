@@ -5,7 +5,7 @@ import { compactWhenQuiet } from '@/storage/upkeep';
 
 import { createAppStore } from './create-store';
 
-export type { AppDispatch, AppStore, AppThunk, RootState } from './create-store';
+export type { AppThunk, RootState } from './create-store';
 
 export const database = new Database(deviceStore);
 export const store = createAppStore(database);

@@ -21,7 +21,7 @@ export const selectToday = (state: RootState) => state.library.today;
 
 export const selectProfile = (state: RootState) => live(state.library.records.profile);
 export const selectTargetLang = (state: RootState) => selectProfile(state)?.targetLang ?? null;
-export const selectDailyGoal = (state: RootState) => selectProfile(state)?.dailyGoal ?? DAILY_GOAL.initial;
+const selectDailyGoal = (state: RootState) => selectProfile(state)?.dailyGoal ?? DAILY_GOAL.initial;
 
 export const selectPreferences = derive(
     [(state) => state.library.records.preferences, (state) => state.library.pendingPreferences],

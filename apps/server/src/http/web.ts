@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { notFound } from './errors';
 
-export const IMMUTABLE = 'public, max-age=31536000, immutable';
+const IMMUTABLE = 'public, max-age=31536000, immutable';
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\d+x)?\.\w+(\.br)?$/;
 
 export async function serveWeb(app: FastifyInstance, root: string) {

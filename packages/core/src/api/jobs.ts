@@ -10,7 +10,7 @@ import { creditsSchema, idempotencyKeySchema } from './credits';
 
 export const DESCRIPTION_LENGTH = { min: 10, max: 300 };
 export const MAX_LYRICS_LENGTH = 2000;
-export const MAX_LYRICS_LINES = 80;
+const MAX_LYRICS_LINES = 80;
 export const MAX_KNOWN_LEMMAS = 30_000;
 
 /** Control characters and halves of surrogate pairs, which are no part of any text and which PostgreSQL refuses. */

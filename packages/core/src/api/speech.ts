@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { VARIANTS } from '../language';
 
-export const MAX_SPEECH_LENGTH = 200;
+const MAX_SPEECH_LENGTH = 200;
 
 export const speechQuerySchema = z.object({
     variant: z.enum(VARIANTS),

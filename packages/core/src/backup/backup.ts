@@ -1,7 +1,7 @@
 // The backup file: the learner's records in the stored format, under a name that says what the file is.
 import type { Change } from '../records/change';
 import { decodeLargeChange, encodeChange } from '../records/codec';
-import type { Library } from '../records/library';
+import { type Library, recordsOf } from '../records/library';
 import { NewerFormatError } from '../records/migrations';
 
 /** About 40,000 words and 240,000 reviews: the most that can be restored in a 256 MB heap. */
@@ -11,16 +11,8 @@ const KIND = 'song-language-learning backup';
 const FEWEST_CHARACTERS_A_VALUE = 8;
 
 /** `library` must have all its logs. Deleted records are kept, so that a restore brings none of them back. */
-export function writeBackup({ profile, songs, items, cards, days, logs }: Library): string {
-    const records = encodeChange({
-        profile: profile ? [profile] : [],
-        songs: [...songs.values()],
-        items: [...items.values()],
-        cards: [...cards.values()],
-        days: [...days.values()],
-        logs: [...logs.values()].flatMap((month) => [...month.values()]),
-    });
-    return `{"kind":"${KIND}",${records.slice(1)}`;
+export function writeBackup(library: Library): string {
+    return `{"kind":"${KIND}",${encodeChange(recordsOf(library)).slice(1)}`;
 }
 
 function refusal(name: string, problem: string): Error {

@@ -82,3 +82,15 @@ export function live<T extends { deletedAt: number | null }>(record: T | null | 
 export function findLog(library: Library, log: Pick<ReviewLog, 'id' | 'date'>): ReviewLog | undefined {
     return library.logs.get(monthOf(log.date))?.get(log.id);
 }
+
+/** All that a backup or a sync carries: no preferences and no standings. */
+export function recordsOf({ profile, songs, items, cards, days, logs }: Library): Change {
+    return {
+        profile: profile ? [profile] : [],
+        songs: [...songs.values()],
+        items: [...items.values()],
+        cards: [...cards.values()],
+        days: [...days.values()],
+        logs: [...logs.values()].flatMap((month) => [...month.values()]),
+    };
+}

@@ -36,7 +36,7 @@ export function normalise(text: string, lang: Language): string {
     return lang === 'ro' ? clean.replace(/[şŞţŢ]/g, (letter) => CEDILLAS[letter]) : clean;
 }
 
-export function lowerCase(text: string, lang: Language): string {
+function lowerCase(text: string, lang: Language): string {
     const lower = (lang === 'tr' ? text.replace(/I/g, 'ı') : text).replace(/İ/g, 'i').toLowerCase();
     return lang === 'el' ? lower.replace(/([ά-ώ])σ(?![ά-ώΐ'])/g, '$1ς') : lower;
 }

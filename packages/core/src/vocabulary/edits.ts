@@ -10,7 +10,7 @@ import { phraseItem, seenItem, type SungPhrase, type SungWord } from './items';
 export type WordTarget = SungWord | string;
 
 /** The commonest words of a language are never added by listening. */
-export const FUNCTION_WORD_RANK = 50;
+const FUNCTION_WORD_RANK = 50;
 
 /** Its message is written for the learner. */
 export class RefusedEditError extends Error {}

@@ -17,7 +17,7 @@ export interface Filter {
 
 const NO_RANK = Number.MAX_SAFE_INTEGER;
 
-export function groupOf(status: Status): StatusGroup {
+function groupOf(status: Status): StatusGroup {
     return status === 'seen' || status === 'known' ? status : 'learning';
 }
 

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 /** A song's mix is within this many points of the one asked for. */
-export const MIX_TOLERANCE = 10;
+const MIX_TOLERANCE = 10;
 export const MIX_STEP = 5;
 const USUAL_MIX = 25;
 

@@ -6,7 +6,7 @@ import { rate } from '../../vocabulary/edits';
 import { type Change, combineChanges } from '../change';
 import { withDerived } from '../derive';
 import { editProfile } from '../edits';
-import { applyChange, EMPTY_LIBRARY, type Library } from '../library';
+import { applyChange, EMPTY_LIBRARY, type Library, recordsOf } from '../library';
 import type { Grade, Rating } from '../schema';
 import { applyUndo, type Undo, undoOf } from '../undo';
 import { sungWord } from './sample-library';
@@ -79,16 +79,6 @@ export class Learner {
 
     /** All that a sync would carry. */
     get records(): Change {
-        const { profile, songs, items, cards, days, logs } = this.library;
-        return combineChanges([
-            {
-                profile: profile ? [profile] : [],
-                songs: [...songs.values()],
-                items: [...items.values()],
-                cards: [...cards.values()],
-                days: [...days.values()],
-                logs: [...logs.values()].flatMap((month) => [...month.values()]),
-            },
-        ]);
+        return combineChanges([recordsOf(this.library)]);
     }
 }
