@@ -14,10 +14,8 @@ export function expressionTable(pack: Pack, expressions: Gloss[], translator: Tr
     const rows = new Map<string, Item[]>();
     for (const { gloss, words } of runs.sort((a, b) => b.words.length - a.words.length)) {
         const [first, ...rest] = words.map(({ surface }) => foldForm(surface, pack.lang));
-        // An expression is no commoner than its rarest word.
-        const rank = Math.max(...words.map((word) => word.rank ?? 0)) || null;
-        const entry = { lemma: gloss.lemma, pos: gloss.pos, rank, ...translator.written(gloss) };
-        if (rest.length > 0) {
+        const entry = { lemma: gloss.lemma, pos: gloss.pos, rank: null, ...translator.written(gloss) };
+        if (rest.length > 0 && entry.meaning) {
             rows.set(first, [...(rows.get(first) ?? []), [...encodeEntry(first, entry), rest.join(' ')]]);
         }
     }

@@ -118,9 +118,14 @@ describe('roots', () => {
     });
 });
 
-it('opens a fixed expression from each of its words, but not across punctuation', () => {
-    expect(lemmas('id', 'Terima kasih')).toBe('terima kasih terima kasih');
-    expect(lemmas('id', 'terima, kasih')).not.toContain('terima kasih terima');
+it('explains a fixed expression on each of its words, but not across punctuation', () => {
+    const meanings = (line: string) =>
+        lexicon('da')
+            .lookUpLine(line)
+            .map(({ meaning }) => meaning);
+    expect(lemmas('da', 'På grund af')).toBe('på grund af');
+    expect(meanings('På grund af')).toEqual(Array(3).fill(expect.stringMatching(/^[^;]+; på grund af = because of/)));
+    expect(meanings('på grund, af').join()).not.toContain('=');
 });
 
 describe('Hungarian', () => {

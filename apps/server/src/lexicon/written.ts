@@ -9,7 +9,7 @@ import { coreFile, expressionsFile, meaningsFile, readContent } from './content'
 
 export interface Written {
     core: CoreEntry[];
-    /** Every written lemma, in order of precedence: the core, the meanings, the expressions, then the sense table. */
+    /** Every written lemma, in order of precedence: the core, the meanings file, then the sense table. */
     glosses: Gloss[];
     expressions: Gloss[];
 }
@@ -43,7 +43,7 @@ export function loadWritten(lang: Language, senses: SenseTable): Written {
     const core = parseCore(readContent(coreFile(lang)), lang).entries;
     const meanings = parseMeanings(readContent(meaningsFile(lang)), lang).entries;
     const expressions = parseMeanings(readContent(expressionsFile(lang)), lang).entries;
-    const glosses = [...core, ...meanings, ...expressions, ...glossesFromSenses(lang, senses)];
+    const glosses = [...core, ...meanings, ...glossesFromSenses(lang, senses)];
     if (lang === 'ru') {
         restoreDots(glosses);
     }

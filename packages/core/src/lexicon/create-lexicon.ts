@@ -2,8 +2,9 @@
 import { foldForm, normalise } from '../text/fold';
 import { tokenise } from '../text/tokenise';
 import { type Candidate, chooseReadings } from './context';
+import { explainExpressions } from './expressions';
 import { grammarOf } from './grammar';
-import { joinExpressions, joinPhrasalVerbs, joinSeparableVerbs } from './joined';
+import { joinPhrasalVerbs, joinSeparableVerbs } from './joined';
 import { type Pack, tableKey } from './pack';
 import { contractedReadings, readingsOf } from './readings';
 import { rarity, withRelatedMeaning } from './related';
@@ -20,7 +21,7 @@ export function createLexicon(pack: Pack): Lexicon {
     const { lang, native } = pack;
     const grammar = grammarOf(lang);
     const remembered = new Map<string, Reading[]>();
-    const explained = new WeakMap<Entry, Entry>();
+    const borrowed = new WeakMap<Entry, Entry>();
 
     function isEntry(form: string): boolean {
         const listed = listedReadings(pack, form);
@@ -49,10 +50,10 @@ export function createLexicon(pack: Pack): Lexicon {
     }
 
     function explain(entry: Entry): Entry {
-        if (entry.meaning === null && !explained.has(entry)) {
-            explained.set(entry, withRelatedMeaning(pack, grammar, entry));
+        if (entry.meaning === null && !borrowed.has(entry)) {
+            borrowed.set(entry, withRelatedMeaning(pack, grammar, entry));
         }
-        return explained.get(entry) ?? entry;
+        return borrowed.get(entry) ?? entry;
     }
 
     function lookUpLine(line: string): Word[] {
@@ -75,9 +76,10 @@ export function createLexicon(pack: Pack): Lexicon {
             joinSeparableVerbs(pack, grammar, words, entries);
         }
         joinPhrasalVerbs(pack, grammar, words, entries);
-        joinExpressions(pack, words, entries);
+        const explained = entries.map(explain);
+        explainExpressions(pack, words, explained);
         return tokens.map(({ surface, offset }, index) => {
-            const { lemma, pos, rank, meaning, meaningKind } = explain(entries[index]);
+            const { lemma, pos, rank, meaning, meaningKind } = explained[index];
             return { surface, offset, lemma, pos, rank, meaning, meaningKind };
         });
     }

@@ -1,8 +1,7 @@
-// Words that open as one entry: the parts of a separable or phrasal verb, and the words of a fixed expression.
+// Words that open as one entry: the parts of a separable or phrasal verb.
 import type { Candidate } from './context';
 import type { Grammar } from './grammar';
-import { decodeEntry, type Pack } from './pack';
-import { findItems } from './sorted-table';
+import type { Pack } from './pack';
 import { entriesAt, entryAs } from './tables';
 import type { Entry } from './types';
 
@@ -37,19 +36,4 @@ export function joinPhrasalVerbs(pack: Pack, grammar: Grammar, words: Candidate[
             entries[verb] = entries[index] = { ...joined, rank: joined.rank ?? entries[verb].rank };
         }
     });
-}
-
-/** `de ce` opens "why" from either word. The longest expression wins, and none crosses punctuation. */
-export function joinExpressions(pack: Pack, words: Candidate[], entries: Entry[]): void {
-    for (let first = 0; first < words.length - 1; first++) {
-        for (const item of findItems(pack.expressions, words[first].form)) {
-            const rest = item[3].split(' ');
-            const run = words.slice(first + 1, first + 1 + rest.length);
-            if (rest.every((form, at) => run[at]?.form === form && !run[at].opensClause)) {
-                entries.fill(decodeEntry(words[first].form, item), first, first + 1 + rest.length);
-                first += rest.length;
-                break;
-            }
-        }
-    }
 }
