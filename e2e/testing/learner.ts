@@ -4,7 +4,7 @@ import { test as base, expect } from '@playwright/test';
 export { expect };
 
 /** Runs in the page. The app's audio elements are in no document, so they are noted as they are made. */
-export function watchAudio() {
+function watchAudio() {
     const NativeAudio = window.Audio;
     window.audios = [];
     window.Audio = function (source) {

@@ -68,7 +68,7 @@ export function encodePos(pos: PartOfSpeech): string {
     return String.fromCharCode(FIRST_LETTER + PARTS_OF_SPEECH.indexOf(pos));
 }
 
-export function decodePos(code: string, at = 0): PartOfSpeech {
+function decodePos(code: string, at = 0): PartOfSpeech {
     return PARTS_OF_SPEECH[code.charCodeAt(at) - FIRST_LETTER];
 }
 

@@ -32,7 +32,7 @@ export interface PackageParts {
 }
 
 /** Each word's first meaning. A word with none stays as sung; one that is only explained, such as an article, drops out. */
-export function glossWordByWord(words: Word[]): string {
+function glossWordByWord(words: Word[]): string {
     return words
         .flatMap(({ meaning, surface }) => (meaning === null ? [surface] : headwordsOf(meaning).slice(0, 1)))
         .join(' ');

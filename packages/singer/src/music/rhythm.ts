@@ -12,9 +12,9 @@ export interface Syllable {
 }
 
 /** Kept free after each phrase for a breath and the next one's first consonants. */
-export const BREATH_SECONDS = 0.4;
+const BREATH_SECONDS = 0.4;
 /** The least that a phrase's last syllable is held. */
-export const LAST_NOTE_SECONDS = 0.4;
+const LAST_NOTE_SECONDS = 0.4;
 const LONGEST_LAST_NOTE_SECONDS = 0.65;
 const MOST_STRETCH = 1.1;
 const LONGEST_NOTE_SLOTS = 6;

@@ -24,5 +24,3 @@ export function useCredits() {
     /** `failure` is set only while there is no balance to show. */
     return { account, balance, failure: balance === null ? failure : null, refresh };
 }
-
-export type Credits = ReturnType<typeof useCredits>;

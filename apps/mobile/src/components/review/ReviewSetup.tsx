@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useKeys } from '@/hooks/use-keys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setPreferences } from '@/store/preference-thunks';
-import { startRound } from '@/store/review-slice';
+import { startRound } from '@/store/review-thunks';
 import { selectCardsInPlay, selectDueCounts, selectPreferences, selectToday } from '@/store/selectors';
 import { plural } from '@/utils/format';
 

@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppDispatch } from '@/store/hooks';
-import { leaveRound, undoTurn } from '@/store/review-slice';
+import { leaveRound, undoTurn } from '@/store/review-thunks';
 
 export function RoundBar({ round }: { round: Round }) {
     const dispatch = useAppDispatch();

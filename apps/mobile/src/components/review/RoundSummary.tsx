@@ -18,7 +18,8 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useKeys } from '@/hooks/use-keys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { closeRound, startRound, swipeCard, undoTurn } from '@/store/review-slice';
+import { closeRound } from '@/store/review-slice';
+import { startRound, swipeCard, undoTurn } from '@/store/review-thunks';
 import { selectDueCounts, selectToday, selectTodayProgress } from '@/store/selectors';
 import { capitalise, plural } from '@/utils/format';
 

@@ -18,7 +18,8 @@ import { SavedWordSheet } from '@/components/vocabulary/SavedWordSheet';
 import { useKeys } from '@/hooks/use-keys';
 import { useShownItem } from '@/hooks/use-native-language';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { gradeTurn, revealCard, swipeCard, undoTurn } from '@/store/review-slice';
+import { revealCard } from '@/store/review-slice';
+import { gradeTurn, swipeCard, undoTurn } from '@/store/review-thunks';
 import { selectCard, selectPreferences } from '@/store/selectors';
 
 export function RoundView({ round }: { round: Round }) {

@@ -8,7 +8,8 @@ import { GRADE_LOOK } from '@/components/review/wording';
 import { Button } from '@/components/ui/Button';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppDispatch } from '@/store/hooks';
-import { gradeTurn, revealCard, swipeCard, undoTurn } from '@/store/review-slice';
+import { revealCard } from '@/store/review-slice';
+import { gradeTurn, swipeCard, undoTurn } from '@/store/review-thunks';
 
 const LINK_ROW = 'min-h-13 items-center justify-center';
 const BUTTON_ROW = 'min-h-15 flex-row items-center gap-2';

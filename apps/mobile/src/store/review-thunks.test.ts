@@ -8,7 +8,8 @@ import { MemoryStore } from '@/storage/testing/memory-store';
 
 import { currentMoment } from './clock';
 import { saveProfile } from './library-thunks';
-import { gradeTurn, leaveRound, selectRound, startRound, swipeCard, undoTurn } from './review-slice';
+import { selectRound } from './review-slice';
+import { gradeTurn, leaveRound, startRound, swipeCard, undoTurn } from './review-thunks';
 import { selectDueCount, selectSaveError, selectStreak, selectTodayProgress } from './selectors';
 import { openStore } from './testing/open-store';
 
