@@ -14,16 +14,19 @@ export const deviceStore: KeyValueStore = {
     },
     async write({ expect, set, remove }) {
         const written = await withStore('readwrite', async (store) => {
-            const found = await Promise.all(expect.map(([key]) => promisifyRequest<unknown>(store.get(key))));
-            if (expect.some(([, value], index) => (found[index] ?? null) !== value)) {
-                return false;
-            }
+            // Requests run in order, so the writes go with the reads in one trip, and are taken back if those disagree.
+            const reads = expect.map(([key]) => store.get(key));
             try {
                 set.forEach(([key, value]) => store.put(value, key));
                 remove.forEach((key) => store.delete(key));
             } catch (error) {
                 store.transaction.abort();
                 throw error;
+            }
+            const found = await Promise.all(reads.map(promisifyRequest<unknown>));
+            if (expect.some(([, value], index) => (found[index] ?? null) !== value)) {
+                store.transaction.abort();
+                return false;
             }
             await promisifyRequest(store.transaction);
             return true;

@@ -4,8 +4,8 @@ import { useDictionaryDownload } from '@/hooks/use-dictionary-download';
 import { useReminder } from '@/hooks/use-reminder';
 import { useSoundReady } from '@/hooks/use-sound-ready';
 import { useSync } from '@/hooks/use-sync';
+import { useTabPreload } from '@/hooks/use-tab-preload';
 import { useToday } from '@/hooks/use-today';
-import { useVocabularyPreload } from '@/hooks/use-vocabulary-preload';
 
 /** Runs before onboarding too: a new phone's profile may come from iCloud, and an erased one's reminder must stop. */
 export function DeviceBackground() {
@@ -19,6 +19,6 @@ export function Background() {
     useSoundReady();
     useDictionaryDownload();
     useAccountUpkeep();
-    useVocabularyPreload();
+    useTabPreload();
     return null;
 }

@@ -1,25 +1,26 @@
-// Builds the Vocabulary tab out of sight while the learner rests on Home, so that opening it only shows it.
+// Builds the costliest tabs out of sight while the learner rests on Home, so that opening one only shows it.
 import { router, usePathname } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAppSelector } from '@/store/hooks';
 import { selectStandings, selectWordsReady } from '@/store/selectors';
 
+const TABS = ['/vocabulary', '/stats'] as const;
 const AT_REST_MS = 700;
 
-export function useVocabularyPreload(): void {
+export function useTabPreload(): void {
     const hasWords = useAppSelector((state) => selectWordsReady(state) && selectStandings(state).size > 0);
     const onHome = usePathname() === '/';
-    const done = useRef(false);
+    const [built, setBuilt] = useState(0);
 
     useEffect(() => {
-        if (!hasWords || !onHome || done.current) {
+        if (!hasWords || !onHome || built === TABS.length) {
             return;
         }
         const timer = setTimeout(() => {
-            done.current = true;
-            router.prefetch('/vocabulary');
+            router.prefetch(TABS[built]);
+            setBuilt(built + 1);
         }, AT_REST_MS);
         return () => clearTimeout(timer);
-    }, [hasWords, onHome]);
+    }, [hasWords, onHome, built]);
 }
