@@ -1,5 +1,5 @@
 // Exporting the learner's records, and restoring them through the same merge as sync.
-import { checkBackupSize, readBackup, writeBackup } from '@song/core/backup/backup';
+import { checkBackupSize, MAX_BACKUP_MEGABYTES, readBackup, writeBackup } from '@song/core/backup/backup';
 import { live } from '@song/core/records/library';
 import { getDocumentAsync } from 'expo-document-picker';
 
@@ -12,12 +12,15 @@ import type { AppThunk } from './create-store';
 import { mergeIntoLibrary } from './library-thunks';
 
 export function exportBackup(): AppThunk<Promise<void>> {
-    return async (_dispatch, _getState, { database }) =>
-        saveFile(
-            `song-learning-backup-${currentMoment().today}.json`,
-            'application/json',
-            writeBackup(await database.readAll()),
-        );
+    return async (_dispatch, _getState, { database }) => {
+        const text = writeBackup(await database.readAll());
+        await saveFile(`song-learning-backup-${currentMoment().today}.json`, 'application/json', text);
+        if (new TextEncoder().encode(text).length > MAX_BACKUP_MEGABYTES * 1e6) {
+            throw new Error(
+                `The backup holds everything, but this app can’t restore one over ${MAX_BACKUP_MEGABYTES} MB.`,
+            );
+        }
+    };
 }
 
 export function exportWords(): AppThunk<Promise<void>> {

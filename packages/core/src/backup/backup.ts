@@ -5,7 +5,7 @@ import { type Library, recordsOf } from '../records/library';
 import { NewerFormatError } from '../records/migrations';
 
 /** About 40,000 words and 240,000 reviews: the most that can be restored in a 256 MB heap. */
-const MAX_BACKUP_MEGABYTES = 60;
+export const MAX_BACKUP_MEGABYTES = 60;
 const KIND = 'song-language-learning backup';
 /** A backup has about 18 characters to a value. Text that is all brackets takes 20 times its size to parse. */
 const FEWEST_CHARACTERS_A_VALUE = 8;
