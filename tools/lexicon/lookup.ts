@@ -32,9 +32,7 @@ const lexicon = createLexicon(buildPack(lang, native));
 for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     const words = lexicon.lookUpLine(line).map(({ surface, lemma, pos, rank, meaning }) => {
         const root = lexicon.rootOf({ lemma, pos });
-        return root
-            ? { surface, lemma: root, pos, rank, meaning, headword: lemma }
-            : { surface, lemma, pos, rank, meaning };
+        return { surface, lemma, pos, rank, meaning, ...(root && { root }) };
     });
     console.log(JSON.stringify(words));
 }
