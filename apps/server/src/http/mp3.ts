@@ -22,7 +22,7 @@ export async function sendMp3(reply: FastifyReply, { size, read }: Bytes) {
     const ranges = parseRange(size, reply.request.headers.range ?? '', { combine: true });
     if (ranges === -1) {
         reply.header('content-range', `bytes */${size}`);
-        throw new Refusal(416, 'bad_range', "That part of the file doesn't exist.");
+        throw new Refusal(416, 'bad_range', 'That part of the file doesn’t exist.');
     }
     const range = Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : null;
     const { start, end } = range ?? { start: 0, end: size - 1 };

@@ -5,6 +5,7 @@ import { estimateLevel } from '@song/core/lexicon/level';
 import { decodeEntry, decodePack, encodePack } from '@song/core/lexicon/pack';
 import { findItems, readTable } from '@song/core/lexicon/sorted-table';
 import type { Lexicon } from '@song/core/lexicon/types';
+import { glossWordByWord } from '@song/core/song/assemble';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -126,6 +127,20 @@ it('explains a fixed expression on each of its words, but not across punctuation
     expect(lemmas('da', 'På grund af')).toBe('på grund af');
     expect(meanings('På grund af')).toEqual(Array(3).fill(expect.stringMatching(/^[^;]+; på grund af = because of/)));
     expect(meanings('på grund, af').join()).not.toContain('=');
+});
+
+it('leaves a run alone where its last word belongs to the next', () => {
+    expect(lexicon('en').lookUpLine('at last')[1].meaning).toContain('at last =');
+    expect(lexicon('en').lookUpLine('at last night')[1].meaning).not.toContain('at last =');
+});
+
+it('takes di before a common Indonesian noun for no rare verb', () => {
+    expect(lemmas('id', 'dilangit')).not.toBe('melangit');
+});
+
+it('glosses a phrasal verb once, and no aside', () => {
+    expect(glossWordByWord(lexicon('en').lookUpLine('I give up'))).toBe('yo rendirse');
+    expect(glossWordByWord(lexicon('en').lookUpLine('I have to go'))).not.toContain('=');
 });
 
 describe('Hungarian', () => {

@@ -24,9 +24,9 @@ const MOST_SENSES = 2;
 /** A second sense is dropped where it would repeat the first. */
 function joinSenses(meanings: (string | undefined)[]): string {
     const found = meanings.filter((meaning): meaning is string => Boolean(meaning));
-    const firstWords = found.map((meaning) => headwordsOf(meaning)[0] ?? meaning);
+    const words = found.map((meaning) => [...headwordsOf(meaning), meaning]);
     return found
-        .filter((_, index) => firstWords.indexOf(firstWords[index]) === index)
+        .filter((_, index) => !words.slice(0, index).flat().includes(words[index][0]))
         .slice(0, MOST_SENSES)
         .join('; ');
 }

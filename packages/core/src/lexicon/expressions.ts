@@ -1,21 +1,19 @@
 // Fixed expressions. Their words keep their own lemmas and cards, and show the expression as a second sense.
 import type { Candidate } from './context';
 import { decodeEntry, type Pack } from './pack';
+import { withAside } from './senses';
 import { findItems } from './sorted-table';
 import type { Entry } from './types';
 
-/** `grund` in `på grund af` means "reason; på grund af = because of". */
 function within(word: Entry, expression: Entry): Entry {
-    if (word.lemma === expression.lemma) {
-        return word;
-    }
-    const own = word.meaning?.split('; ').slice(0, 1) ?? [];
-    const meaning = [...own, `${expression.lemma} = ${expression.meaning?.replaceAll(';', ',')}`].join('; ');
-    return {
-        ...word,
-        meaning,
-        meaningKind: expression.meaningKind === 'exact' ? word.meaningKind : expression.meaningKind,
-    };
+    const meaningKind = expression.meaningKind === 'exact' ? word.meaningKind : expression.meaningKind;
+    return { ...word, meaning: withAside(word.meaning, expression), meaningKind };
+}
+
+/** In `at last night` and `at all the stars` the last word belongs to what follows. */
+function leadsOn(words: Candidate[], entries: Entry[], last: number): boolean {
+    const next = words[last + 1]?.opensClause === false ? entries[last + 1].pos : null;
+    return ['ADJ', 'DET', 'PRON'].includes(entries[last].pos) && (next === 'NOUN' || next === 'DET');
 }
 
 /** The longest expression wins, and none crosses punctuation. */
@@ -24,7 +22,8 @@ export function explainExpressions(pack: Pack, words: Candidate[], entries: Entr
         for (const item of findItems(pack.expressions, words[first].form)) {
             const rest = item[3].split(' ');
             const run = words.slice(first + 1, first + 1 + rest.length);
-            if (rest.every((form, at) => run[at]?.form === form && !run[at].opensClause)) {
+            const matches = rest.every((form, at) => run[at]?.form === form && !run[at].opensClause);
+            if (matches && !leadsOn(words, entries, first + rest.length)) {
                 const expression = decodeEntry(words[first].form, item);
                 for (let at = first; at <= first + rest.length; at++) {
                     entries[at] = within(entries[at], expression);

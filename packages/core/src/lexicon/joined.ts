@@ -2,6 +2,7 @@
 import type { Candidate } from './context';
 import type { Grammar } from './grammar';
 import type { Pack } from './pack';
+import { withAside } from './senses';
 import { entriesAt, entryAs } from './tables';
 import type { Entry } from './types';
 
@@ -33,7 +34,9 @@ export function joinPhrasalVerbs(pack: Pack, grammar: Grammar, words: Candidate[
         const joined =
             entries[verb].pos === 'VERB' && entryAs(entriesAt(pack, `${entries[verb].lemma} ${form}`), 'VERB');
         if (joined && joined.meaning) {
-            entries[verb] = entries[index] = { ...joined, rank: joined.rank ?? entries[verb].rank };
+            // The words may be meant literally, as in `run out of the house`.
+            const meaning = withAside(joined.meaning, entries[verb]);
+            entries[verb] = entries[index] = { ...joined, meaning, rank: joined.rank ?? entries[verb].rank };
         }
     });
 }

@@ -1,6 +1,7 @@
 // Verb forms that change at the front, which tables of endings can't describe.
 import type { Grammar } from './grammar';
 import type { Pack } from './pack';
+import { rarity } from './related';
 import { entriesAt, entryAs, listedReadings, type Reading } from './tables';
 
 /** What meN- makes of a stem's first letter. The first match holds; p, t, k and s may stay in a loanword. */
@@ -15,6 +16,7 @@ const NASALS: [start: RegExp, prefixes: string[]][] = [
     [/^/, ['me']],
 ];
 const INDONESIAN_PASSIVE = /^(?:di|ku|kau)(.{3,}?)(nya|ku|mu|lah)?$/;
+const MOST_TIMES_RARER = 6;
 const INFIXES = ['ge', 'zu'];
 
 function meantVerb(pack: Pack, lemmas: string[]): Reading[] {
@@ -29,7 +31,9 @@ function asIndonesianPassive(pack: Pack, form: string): Reading[] {
         const [start, prefixes] = NASALS.find(([pattern]) => pattern.test(each)) ?? NASALS[0];
         return prefixes.map((prefix) => each.replace(start, prefix));
     });
-    return meantVerb(pack, actives);
+    // Lyrics often join the preposition di to its noun: `dilangit` is "in the sky", and no form of the rare melangit.
+    const stemRarity = Math.min(...entriesAt(pack, stem ?? '').map(rarity));
+    return meantVerb(pack, actives).filter(({ entry }) => rarity(entry) < MOST_TIMES_RARER * stemRarity);
 }
 
 /** `ingericht` and `aufzumachen` are a particle and a form of richten or machen. */

@@ -60,10 +60,21 @@ export function senseTable(senses: Sense[]): SenseTable {
     return table;
 }
 
-/** The dictionary words in a cell, without its notes. A cell that only explains has none. Greek ό,τι is one word. */
+/** A meaning's first sense, and then what another word or expression in its line means: `reason; på grund af = because of`. */
+export function withAside(meaning: string | null, other: { lemma: string; meaning: string | null }): string | null {
+    const [first] = meaning?.split('; ') ?? [];
+    const [aside] = other.meaning?.split('; ') ?? [];
+    if (!aside || aside === first) {
+        return meaning;
+    }
+    return [...(first ? [first] : []), `${other.lemma} = ${aside}`].join('; ');
+}
+
+/** The dictionary words in a cell, without its notes or asides. A cell that only explains has none. Greek ό,τι is one word. */
 export function headwordsOf(cell: string): string[] {
     return cell
         .replace(/\([^)]*\)/g, '')
+        .replace(/(^|;)[^;]* = .*/, '')
         .split(/;|,(?!τι)/)
         .map((word) => word.trim())
         .filter(Boolean);

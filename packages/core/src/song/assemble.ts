@@ -31,9 +31,16 @@ export interface PackageParts {
     clips?: ReadonlyMap<string, Timed>;
 }
 
+/** The `up` of give up, or the `an` of anrufen, whose verb has been glossed already. */
+function isParticle({ surface, lemma, pos }: Word, earlier: Word[]): boolean {
+    const isPart = lemma.endsWith(` ${surface}`) || (lemma !== surface && lemma.startsWith(surface));
+    return pos === 'VERB' && isPart && earlier.some((word) => word.lemma === lemma && word.surface !== surface);
+}
+
 /** Each word's first meaning. A word with none stays as sung; one that is only explained, such as an article, drops out. */
-function glossWordByWord(words: Word[]): string {
+export function glossWordByWord(words: Word[]): string {
     return words
+        .filter((word, index) => !isParticle(word, words.slice(0, index)))
         .flatMap(({ meaning, surface }) => (meaning === null ? [surface] : headwordsOf(meaning).slice(0, 1)))
         .join(' ');
 }
