@@ -310,3 +310,11 @@ test('audio that won’t load gives a message, and Retry fetches it again', asyn
     await button(page, 'Retry').click();
     await expect(button(page, 'Play')).toBeEnabled();
 });
+
+test('the Word sheet gives a Turkish verb’s stem under its headword', async ({ page }) => {
+    await onboard(page, { learning: 'Turkish' });
+    await openSample(page);
+    await button(lyricLine(page, 0), /^uyuyor,/).click();
+    await expect(wordSheet(page).getByTestId('headword')).toHaveText('uyumak');
+    await expect(wordSheet(page).getByText('Stem: uyu-')).toBeVisible();
+});

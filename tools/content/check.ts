@@ -9,7 +9,9 @@ import { tokenise } from '@song/core/text/tokenise';
 
 import {
     CONTENT_FOLDER,
-    coreFile, expressionsFile, loadSenses,
+    coreFile,
+    expressionsFile,
+    loadSenses,
     meaningsFile,
     readContent,
     senseFiles,
@@ -141,7 +143,9 @@ export function checkContent(languages: readonly Language[], folder = CONTENT_FO
                 const { entries, problems } = parseCore(text, lang);
                 return [...problems, ...unknownSenses(entries, senses, () => true)];
             }),
-            ...[meaningsFile(lang), expressionsFile(lang)].flatMap((file) => report(file, checkMeanings(read(file), lang, senses))),
+            ...[meaningsFile(lang), expressionsFile(lang)].flatMap((file) =>
+                report(file, checkMeanings(read(file), lang, senses)),
+            ),
         ]),
         ...slugs.flatMap((slug) => check(`songs/${slug}/song.txt`, checkSongInfo)),
         ...checkSenses(folder),

@@ -13,7 +13,11 @@ import { readContent, songSlugs } from '../../apps/server/src/lexicon/content';
 function rankOf(lemma: string, lemmas: Table, lang: Language): number | null {
     const ranks = tableKey(lemma, lang)
         .split(/[ '-]/)
-        .flatMap((key) => findItems(lemmas, key).slice(0, 1).map((item) => decodeEntry(key, item).rank ?? []))
+        .flatMap((key) =>
+            findItems(lemmas, key)
+                .slice(0, 1)
+                .map((item) => decodeEntry(key, item).rank ?? []),
+        )
         .flat();
     return ranks.length > 0 ? Math.max(...ranks) : null;
 }
@@ -25,7 +29,9 @@ export function songScores(variant: Variant): { slug: string; level: Level; scor
     return songSlugs()
         .map((slug) => {
             const { lines } = parseSongFile(readContent(`songs/${slug}/${variant}.txt`), lang);
-            const sentences = lines.map(({ words }) => words.map(({ lemma, pos }) => ({ lemma, pos, rank: rankOf(lemma, lemmas, lang) })));
+            const sentences = lines.map(({ words }) =>
+                words.map(({ lemma, pos }) => ({ lemma, pos, rank: rankOf(lemma, lemmas, lang) })),
+            );
             const { level } = parseSongInfo(readContent(`songs/${slug}/song.txt`));
             return { slug, level, score: levelOfSentences(sentences)?.score ?? 0 };
         })

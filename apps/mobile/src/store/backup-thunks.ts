@@ -17,7 +17,7 @@ export function exportBackup(): AppThunk<Promise<void>> {
         await saveFile(`song-learning-backup-${currentMoment().today}.json`, 'application/json', text);
         if (new TextEncoder().encode(text).length > MAX_BACKUP_MEGABYTES * 1e6) {
             throw new Error(
-                `The backup holds everything, but this app can’t restore one over ${MAX_BACKUP_MEGABYTES} MB.`,
+                `The backup holds everything, but this app can’t restore one over ${MAX_BACKUP_MEGABYTES} MB. Keep it, and export your words as a table too.`,
             );
         }
     };

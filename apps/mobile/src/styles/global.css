@@ -38,6 +38,16 @@
         }
     }
 
+    --animate-flip: flip 220ms cubic-bezier(0.33, 1, 0.68, 1);
+    @keyframes flip {
+        from {
+            transform: perspective(1200px) rotateY(-80deg);
+        }
+        to {
+            transform: perspective(1200px) rotateY(0deg);
+        }
+    }
+
     --font-song: NotoSerif;
     --font-song-bold: NotoSerifSemiBold;
 

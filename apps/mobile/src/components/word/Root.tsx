@@ -11,12 +11,12 @@ export function Root({ item: { text, pos, lang } }: { item: VocabItem }) {
         return null;
     }
     if (lang === 'tr') {
-        return <Text tone="muted">stem {root}-</Text>;
+        return <Text tone="muted">Stem: {root}-</Text>;
     }
     const entry = lexicon?.lookUpLemma(root);
     return (
         <Text tone="muted">
-            root {root}
+            Root: {root}
             {entry?.meaningKind === 'exact' && entry.meaning ? ` (${entry.meaning})` : ''}
         </Text>
     );
