@@ -1,11 +1,13 @@
 // Adds sung words to the vocabulary as Seen, a few at a time.
 import type { SungWord } from '@song/core/vocabulary/items';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import type { PlayerSession } from '@/components/player/session';
 import { useAppStore } from '@/store/hooks';
 import { selectStatus } from '@/store/selectors';
 import { addSeenWords } from '@/store/vocabulary-thunks';
+import { afterPaint } from '@/utils/after-paint';
 
 const BATCH_MS = 4000;
 
@@ -33,9 +35,14 @@ export function useAutoAdd(session: PlayerSession): void {
                     }
                 }
             }),
-            // Just after the highlight moves there is most time to spare. Android stops timers in the background.
+            // Just after the highlight is drawn there is most time to spare. In the background no frame comes.
             session.playback.place.subscribe(() => {
-                if (Date.now() - since >= BATCH_MS) {
+                if (waiting.length === 0 || Date.now() - since < BATCH_MS) {
+                    return;
+                }
+                if (AppState.currentState === 'active') {
+                    afterPaint(flush);
+                } else {
                     flush();
                 }
             }),
