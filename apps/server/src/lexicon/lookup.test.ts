@@ -44,6 +44,7 @@ describe('lemmas', () => {
         ['en', 'She wakes up, woke him up', 'she wake up wake up wake up he wake up'],
         ['id', 'disapu, kubangun', 'menyapu membangun'],
         ['nl', 'afgewassen', 'afwassen'],
+        ['it', 'addormentarmi', 'addormentare'],
     ])('%s: %s', (lang, line, expected) => {
         expect(lemmas(lang, line)).toBe(expected);
     });

@@ -73,6 +73,15 @@ function withoutAffixes(pack: Pack, grammar: Grammar, form: string): Reading[] {
     return firstFound([...long, ...long.map(withoutAccents)], (host) => listedReadings(pack, host));
 }
 
+/** The verb in `rialzarsi` or `addormentarmi`, where an Italian infinitive has lost its e. */
+function beforeClitic(pack: Pack, grammar: Grammar, form: string): Reading[] {
+    const infinitives = pack.lang === 'it' ? hostsOf(form, grammar).filter((host) => /[aei]r$/.test(host)) : [];
+    return firstFound(
+        infinitives.flatMap((host) => [`${host}e`, `${host}si`]),
+        (verb) => listedReadings(pack, verb).filter(({ entry }) => entry.meaning && entry.pos === 'VERB'),
+    );
+}
+
 /** The noun in `hajam` or `titkaimat`. */
 function withoutPossessive(pack: Pack, grammar: Grammar, form: string): Reading[] {
     const uncased = grammar.afterPossessive
@@ -181,9 +190,10 @@ function plainReadings(pack: Pack, grammar: Grammar, form: string): Reading[] {
     const listed = listedReadings(pack, form);
     // The tables take an Indonesian passive to its root, which may mean something else.
     const toRoot = pack.lang === 'id' && listed[0]?.entry.lemma !== form && findItems(pack.core, form).length === 0;
-    const prefixed = toRoot || !isMeant(listed) ? prefixedVerb(pack, grammar, form) : [];
-    if (prefixed.length > 0) {
-        return prefixed;
+    const verbs =
+        toRoot || !isMeant(listed) ? [...prefixedVerb(pack, grammar, form), ...beforeClitic(pack, grammar, form)] : [];
+    if (verbs.length > 0) {
+        return verbs;
     }
     if (isMeant(listed) && rarity(listed[0].entry) < RARE_RANK) {
         return listed;

@@ -44,7 +44,8 @@ function lowerCase(text: string, lang: Language): string {
 /** The spelling under which a form is listed: standard and lower-case, with its accents. */
 export function foldForm(text: string, lang: Language): string {
     const lower = lowerCase(text, lang);
-    return FOLDED.test(lower) ? lower : lowerCase(normalise(text, lang), lang);
+    const unstressed = lang === 'ru' || lang === 'uk' ? withoutStress(lower) : lower;
+    return FOLDED.test(unstressed) ? unstressed : lowerCase(normalise(text, lang), lang);
 }
 
 /** Takes lower-case, composed text. */
