@@ -26,6 +26,8 @@
         <noscript>This app needs JavaScript.</noscript>
         <div id="root"></div>
         <script>
+            // The router's first comparison loads the browser's collation data. Do that while the app still compiles.
+            setTimeout(() => 'a'.localeCompare('b'));
             // expo-audio drops the promise of `play()`, which rejects when a pause comes before the sound has begun.
             addEventListener(
                 'unhandledrejection',
