@@ -2,7 +2,7 @@
 import type { Lexicon } from '@song/core/lexicon/types';
 import { useCallback, useEffect, useState } from 'react';
 
-import { isOffline } from '@/services/api/client';
+import { isOffline } from '@/services/api/errors';
 import { loadedLexicon, loadLexicon } from '@/services/lexicon';
 import { useAppSelector } from '@/store/hooks';
 import { selectProfile } from '@/store/selectors';

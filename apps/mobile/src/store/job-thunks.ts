@@ -3,7 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { CreateJobInput, Job, JobReply } from '@song/core/api/jobs';
 import type { SongRecord } from '@song/core/records/schema';
 
-import { ApiError } from '@/services/api/client';
+import { ApiError } from '@/services/api/errors';
 import { fetchJob, fetchJobs, restartJob, startJob } from '@/services/api/jobs';
 
 import { balanceReported } from './account-slice';

@@ -11,7 +11,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { ApiError, isOffline } from '@/services/api/client';
+import { ApiError, isOffline } from '@/services/api/errors';
 import { bundledSample } from '@/services/songs/samples';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectPreferences } from '@/store/selectors';

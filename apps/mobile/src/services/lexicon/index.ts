@@ -4,7 +4,8 @@ import { createLexicon } from '@song/core/lexicon/create-lexicon';
 import { decodePack, type Pack, type PackInfo, packInfoSchema } from '@song/core/lexicon/pack';
 import type { Lexicon } from '@song/core/lexicon/types';
 
-import { ApiError, fetchBytes, fetchJson, PACK_BUILD_MS } from '@/services/api/client';
+import { fetchBytes, fetchJson, PACK_BUILD_MS } from '@/services/api/client';
+import { ApiError } from '@/services/api/errors';
 import { files } from '@/services/files';
 
 type OnProgress = (share: number) => void;
