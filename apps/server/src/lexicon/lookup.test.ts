@@ -133,6 +133,17 @@ it('explains a fixed expression on each of its words, but not across punctuation
 it('leaves a run alone where its last word belongs to the next', () => {
     expect(lexicon('en').lookUpLine('at last')[1].meaning).toContain('at last =');
     expect(lexicon('en').lookUpLine('at last night')[1].meaning).not.toContain('at last =');
+    expect(lexicon('en').lookUpLine('at all the stars')[1].meaning).not.toContain('at all =');
+});
+
+it.each([
+    ['en', 'At last the sun came out', 'at last'],
+    ['en', 'a few days', 'a few'],
+    ['es', 'de nuevo el sol', 'de nuevo'],
+    ['de', 'was für ein Tag', 'was für ein'],
+    ['fr', 'parce que la nuit', 'parce que'],
+])('keeps an expression that a noun phrase follows: %s “%s”', (lang, line, expression) => {
+    expect(lexicon(lang).lookUpLine(line)[1].meaning).toContain(`${expression} =`);
 });
 
 it('takes di before a common Indonesian noun for no rare verb', () => {
@@ -140,8 +151,17 @@ it('takes di before a common Indonesian noun for no rare verb', () => {
 });
 
 it('glosses a phrasal verb once, and no aside', () => {
-    expect(glossWordByWord(lexicon('en').lookUpLine('I give up'))).toBe('yo rendirse');
-    expect(glossWordByWord(lexicon('en').lookUpLine('I have to go'))).not.toContain('=');
+    expect(glossWordByWord(lexicon('en').lookUpLine('I give up'), 'en')).toBe('yo rendirse');
+    expect(glossWordByWord(lexicon('en').lookUpLine('I have to go'), 'en')).not.toContain('=');
+});
+
+it('drops a separable verb’s particle from a gloss, but not a verb that is sung twice', () => {
+    expect(glossWordByWord(lexicon('de').lookUpLine('Ich rufe an'), 'de')).toBe('I call');
+    expect(glossWordByWord(lexicon('es').lookUpLine('Tú cantas y ella canta'), 'es')).toBe('you sing and she sing');
+});
+
+it('keeps both senses of a phrasal verb', () => {
+    expect(lexicon('en').lookUpLine('the plane took off')[2].meaning).toBe('quitarse; despegar');
 });
 
 describe('Hungarian', () => {

@@ -77,7 +77,7 @@ export function createLexicon(pack: Pack): Lexicon {
         }
         joinPhrasalVerbs(pack, grammar, words, entries);
         const explained = entries.map(explain);
-        explainExpressions(pack, words, explained);
+        explainExpressions(pack, grammar, words, explained);
         return tokens.map(({ surface, offset }, index) => {
             const { lemma, pos, rank, meaning, meaningKind } = explained[index];
             return { surface, offset, lemma, pos, rank, meaning, meaningKind };

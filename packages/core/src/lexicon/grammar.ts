@@ -36,6 +36,8 @@ export interface Grammar {
     particles: Set<string>;
     /** Adverbs that make one verb with the verb before them, written apart. */
     phrasal: Set<string>;
+    /** Words that end a fixed expression, but more often open a noun phrase. */
+    leading: Set<string>;
 }
 
 type Written = Partial<
@@ -57,6 +59,7 @@ const WRITTEN: Record<Language, Written> = {
         sung: "in>ing in'>ing",
         clitics: "'s 'll 'd 've 're n't",
         phrasal: 'up out off down away back apart',
+        leading: 'last all',
         prefixes: 're co over',
         derivations: 'ly>-,le ily>y ness>- iness>y er>-,e ing>-,e ed>-,e ment>- ation>e,ate ic>y,- al>- y>-,e ful>-',
         links: '->-',
@@ -258,6 +261,7 @@ export function grammarOf(lang: Language): Grammar {
         bareCompounds: lang === 'hu',
         particles: new Set(list(written.particles)),
         phrasal: new Set(list(written.phrasal)),
+        leading: new Set(list(written.leading)),
     };
 }
 

@@ -34,8 +34,8 @@ export function joinPhrasalVerbs(pack: Pack, grammar: Grammar, words: Candidate[
         const joined =
             entries[verb].pos === 'VERB' && entryAs(entriesAt(pack, `${entries[verb].lemma} ${form}`), 'VERB');
         if (joined && joined.meaning) {
-            // The words may be meant literally, as in `run out of the house`.
-            const meaning = withAside(joined.meaning, entries[verb]);
+            // The words may be meant literally, as in `run out of the house`, so a free second sense takes the bare verb.
+            const meaning = joined.meaning.includes('; ') ? joined.meaning : withAside(joined.meaning, entries[verb]);
             entries[verb] = entries[index] = { ...joined, meaning, rank: joined.rank ?? entries[verb].rank };
         }
     });

@@ -1,5 +1,6 @@
 // Builds a song package from looked-up, timed lines. The server and the importer both use it.
 import type { Language } from '../language';
+import { grammarOf } from '../lexicon/grammar';
 import { headwordsOf } from '../lexicon/senses';
 import type { Word } from '../lexicon/types';
 import { withoutStress } from '../text/fold';
@@ -32,15 +33,17 @@ export interface PackageParts {
 }
 
 /** The `up` of give up, or the `an` of anrufen, whose verb has been glossed already. */
-function isParticle({ surface, lemma, pos }: Word, earlier: Word[]): boolean {
-    const isPart = lemma.endsWith(` ${surface}`) || (lemma !== surface && lemma.startsWith(surface));
+function isParticle({ surface, lemma, pos }: Word, earlier: Word[], particles: Set<string>): boolean {
+    const form = surface.toLowerCase();
+    const isPart = lemma.endsWith(` ${form}`) || (particles.has(form) && lemma.startsWith(form));
     return pos === 'VERB' && isPart && earlier.some((word) => word.lemma === lemma && word.surface !== surface);
 }
 
 /** Each word's first meaning. A word with none stays as sung; one that is only explained, such as an article, drops out. */
-export function glossWordByWord(words: Word[]): string {
+export function glossWordByWord(words: Word[], lang: Language): string {
+    const { particles } = grammarOf(lang);
     return words
-        .filter((word, index) => !isParticle(word, words.slice(0, index)))
+        .filter((word, index) => !isParticle(word, words.slice(0, index), particles))
         .flatMap(({ meaning, surface }) => (meaning === null ? [surface] : headwordsOf(meaning).slice(0, 1)))
         .join(' ');
 }
@@ -73,7 +76,7 @@ export function assemblePackage(parts: PackageParts): SongPackage {
         songId: song.id,
         index,
         text: line.text,
-        translation: line.translation ? withoutStress(line.translation) : glossWordByWord(line.words),
+        translation: line.translation ? withoutStress(line.translation) : glossWordByWord(line.words, song.lang),
         glossed: !line.translation,
         opensSection: line.opensSection,
         ...wholeMilliseconds(line),
