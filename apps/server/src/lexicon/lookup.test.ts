@@ -160,6 +160,20 @@ it('drops a separable verb’s particle from a gloss, but not a verb that is sun
     expect(glossWordByWord(lexicon('es').lookUpLine('Tú cantas y ella canta'), 'es')).toBe('you sing and she sing');
 });
 
+it('reads “to” before a pronoun as a preposition, and keeps a negation before one', () => {
+    const classes = (lang, line) =>
+        lexicon(lang)
+            .lookUpLine(line)
+            .map(({ pos }) => pos);
+    expect(classes('en', 'talk to me')).toEqual(['VERB', 'ADP', 'PRON']);
+    expect(classes('en', 'want to talk')).toEqual(['VERB', 'PART', 'VERB']);
+    expect(classes('ro', 'nu te cred')).toEqual(['PART', 'PRON', 'VERB']);
+});
+
+it('joins a phrasal verb around a pronoun', () => {
+    expect(lemmas('en', 'let me down')).toBe('let down I let down');
+});
+
 it('keeps both senses of a phrasal verb', () => {
     expect(lexicon('en').lookUpLine('the plane took off')[2].meaning).toBe('quitarse; despegar');
 });

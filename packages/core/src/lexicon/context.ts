@@ -75,6 +75,9 @@ function afterOdds(grammar: Grammar, before: PartOfSpeech, pos: PartOfSpeech): n
     if (grammar.prepositionTakesVerb && before === 'ADP' && pos === 'VERB') {
         return 0.6;
     }
+    if (grammar.markerMeetsVerb && before === 'PART' && (pos === 'PRON' || pos === 'DET')) {
+        return 0.2;
+    }
     return AFTER[before]?.[pos] ?? 1;
 }
 

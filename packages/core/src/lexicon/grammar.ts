@@ -10,6 +10,8 @@ export interface Grammar {
     articles: boolean;
     /** An infinitive can follow a preposition. */
     prepositionTakesVerb: boolean;
+    /** No pronoun or article stands between an infinitive and its marker. */
+    markerMeetsVerb: boolean;
     /** Words that a verb follows. */
     beforeVerb: Set<string>;
     /** Endings as sung or typed, and as a dictionary spells them. */
@@ -40,16 +42,13 @@ export interface Grammar {
     leading: Set<string>;
 }
 
-type Written = Partial<
-    Record<
-        Exclude<keyof Grammar, 'adjectiveLast' | 'articles' | 'prepositionTakesVerb' | 'verbClitics' | 'bareCompounds'>,
-        string
-    >
->;
+type Flag = 'adjectiveLast' | 'articles' | 'prepositionTakesVerb' | 'markerMeetsVerb' | 'verbClitics' | 'bareCompounds';
+type Written = Partial<Record<Exclude<keyof Grammar, Flag>, string>>;
 
 const ADJECTIVE_LAST: Language[] = ['es', 'fr', 'it', 'pt', 'ro', 'id'];
 const WITH_ARTICLES: Language[] = ['en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'el'];
 const PREPOSITION_TAKES_VERB: Language[] = ['es', 'fr', 'it', 'pt', 'id'];
+const MARKER_MEETS_VERB: Language[] = ['en', 'de', 'nl', 'sv', 'nb', 'da'];
 
 /** Lists are split by spaces; `a>b,c` swaps the ending a for b or c, and `-` is nothing. */
 const WRITTEN: Record<Language, Written> = {
@@ -248,6 +247,7 @@ export function grammarOf(lang: Language): Grammar {
         adjectiveLast: ADJECTIVE_LAST.includes(lang),
         articles: WITH_ARTICLES.includes(lang),
         prepositionTakesVerb: PREPOSITION_TAKES_VERB.includes(lang),
+        markerMeetsVerb: MARKER_MEETS_VERB.includes(lang),
         beforeVerb: new Set(list(written.beforeVerb)),
         sung: swaps(written.sung),
         clitics: list(written.clitics),
