@@ -170,6 +170,37 @@ it('reads “to” before a pronoun as a preposition, and keeps a negation befor
     expect(classes('ro', 'nu te cred')).toEqual(['PART', 'PRON', 'VERB']);
 });
 
+it('reads “que” as a pronoun after a noun, and as a conjunction after a verb', () => {
+    expect(lexicon('es').lookUpLine('la canción que me cantas')[2].pos).toBe('PRON');
+    expect(lexicon('es').lookUpLine('creo que viene')[1].pos).toBe('SCONJ');
+});
+
+describe('a word that no dictionary has', () => {
+    const last = (lang, line) => lexicon(lang).lookUpLine(line).at(-1);
+
+    it.each([
+        ['es', 'te quiero Zorvane', 'Zorvane'],
+        ['tr', 'bu şarkı Zorvane’nin', 'Zorvane'],
+        ['uk', 'я люблю Зорв’ян', "Зорв'ян"],
+    ])('is a name where its capital stands out: %s “%s”', (lang, line, name) => {
+        expect(last(lang, line)).toMatchObject({
+            lemma: name,
+            pos: 'PROPN',
+            meaning: name,
+            meaningKind: 'approximate',
+        });
+    });
+
+    it.each([
+        ['es', 'te quiero zorvane'],
+        ['es', 'Te Quiero Zorvane'],
+        ['es', 'te quiero. Zorvane'],
+        ['de', 'ich habe eine Zorvanung'],
+    ])('has no meaning otherwise: %s “%s”', (lang, line) => {
+        expect(last(lang, line).meaning).toBeNull();
+    });
+});
+
 it('joins a phrasal verb around a pronoun', () => {
     expect(lemmas('en', 'let me down')).toBe('let down I let down');
 });

@@ -6,6 +6,7 @@ import type { Reading } from './tables';
 import type { Entry } from './types';
 
 export interface Candidate {
+    surface: string;
     form: string;
     capitalised: boolean;
     /** Punctuation, or the start of the line, comes before it. */
@@ -71,6 +72,10 @@ function afterOdds(grammar: Grammar, before: PartOfSpeech, pos: PartOfSpeech): n
         if (before === 'ADJ' && pos === 'NOUN') {
             return 0.9;
         }
+        // A clause follows its noun too: `que` is a pronoun there, and a conjunction after a verb.
+        if (pos === 'SCONJ' && (before === 'NOUN' || before === 'PROPN' || before === 'VERB')) {
+            return before === 'VERB' ? 3 : 0.1;
+        }
     }
     if (grammar.prepositionTakesVerb && before === 'ADP' && pos === 'VERB') {
         return 0.6;
@@ -81,7 +86,11 @@ function afterOdds(grammar: Grammar, before: PartOfSpeech, pos: PartOfSpeech): n
     return AFTER[before]?.[pos] ?? 1;
 }
 
-/** `cased` says that the writer uses capitals, and not on every word. */
+/** The writer uses capitals, and not on every word. */
+export function isCased(words: Candidate[]): boolean {
+    return words.some((word) => word.capitalised) && words.some((word) => !word.capitalised);
+}
+
 function capitalOdds(lang: Language, word: Candidate, pos: PartOfSpeech, cased: boolean): number {
     if (!cased || (word.capitalised && word.opensSentence)) {
         return pos === 'PROPN' ? 0.2 : 1;
@@ -103,7 +112,7 @@ interface Path {
 
 /** The likeliest sequence of readings (Viterbi). */
 export function chooseReadings(words: Candidate[], lang: Language, grammar: Grammar): Entry[] {
-    const cased = words.some((word) => word.capitalised) && words.some((word) => !word.capitalised);
+    const cased = isCased(words);
     let paths: Path[] = [];
     words.forEach((word, index) => {
         const cued = !word.opensClause && grammar.beforeVerb.has(words[index - 1].form);

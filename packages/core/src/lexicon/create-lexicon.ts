@@ -1,10 +1,11 @@
 // Word lookup over a pack: the same code in the app, on the server and in the tools.
 import { foldForm, normalise } from '../text/fold';
 import { tokenise } from '../text/tokenise';
-import { type Candidate, chooseReadings } from './context';
+import { type Candidate, chooseReadings, isCased } from './context';
 import { explainExpressions } from './expressions';
 import { grammarOf } from './grammar';
 import { joinPhrasalVerbs, joinSeparableVerbs } from './joined';
+import { asName } from './names';
 import { type Pack, tableKey } from './pack';
 import { contractedReadings, readingsOf } from './readings';
 import { rarity, withRelatedMeaning } from './related';
@@ -64,6 +65,7 @@ export function createLexicon(pack: Pack): Lexicon {
             const form = foldForm(surface, lang);
             const clipped = APOSTROPHE.test(line.charAt(offset + surface.length)) && !APOSTROPHE.test(gap);
             return {
+                surface,
                 form,
                 capitalised: surface[0] !== form[0] && surface[0] !== surface[0].toLowerCase(),
                 opensClause: gap !== ' ' && CLAUSE_BREAK.test(gap),
@@ -76,7 +78,8 @@ export function createLexicon(pack: Pack): Lexicon {
             joinSeparableVerbs(pack, grammar, words, entries);
         }
         joinPhrasalVerbs(pack, grammar, words, entries);
-        const explained = entries.map(explain);
+        const cased = isCased(words);
+        const explained = entries.map((entry, index) => asName(explain(entry), words[index], lang, cased));
         explainExpressions(pack, grammar, words, explained);
         return tokens.map(({ surface, offset }, index) => {
             const { lemma, pos, rank, meaning, meaningKind } = explained[index];
