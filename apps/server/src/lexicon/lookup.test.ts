@@ -173,6 +173,7 @@ it('reads “to” before a pronoun as a preposition, and keeps a negation befor
 it('reads “que” as a pronoun after a noun, and as a conjunction after a verb', () => {
     expect(lexicon('es').lookUpLine('la canción que me cantas')[2].pos).toBe('PRON');
     expect(lexicon('es').lookUpLine('creo que viene')[1].pos).toBe('SCONJ');
+    expect(lemmas('pt', 'a casa que eu vi')).toBe('o casa que eu ver');
 });
 
 describe('a word that no dictionary has', () => {

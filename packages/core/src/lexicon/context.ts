@@ -72,10 +72,6 @@ function afterOdds(grammar: Grammar, before: PartOfSpeech, pos: PartOfSpeech): n
         if (before === 'ADJ' && pos === 'NOUN') {
             return 0.9;
         }
-        // A clause follows its noun too: `que` is a pronoun there, and a conjunction after a verb.
-        if (pos === 'SCONJ' && (before === 'NOUN' || before === 'PROPN' || before === 'VERB')) {
-            return before === 'VERB' ? 3 : 0.1;
-        }
     }
     if (grammar.prepositionTakesVerb && before === 'ADP' && pos === 'VERB') {
         return 0.6;
@@ -143,4 +139,16 @@ export function chooseReadings(words: Candidate[], lang: Language, grammar: Gram
         entries.push(path.entry);
     }
     return entries.reverse();
+}
+
+const RELATIVE_AFTER: Partial<Record<PartOfSpeech, PartOfSpeech>> = { NOUN: 'PRON', PROPN: 'PRON', VERB: 'SCONJ' };
+
+/** `que` is a pronoun after a noun and a conjunction after a verb. As odds, this would sway the word before it too. */
+export function readRelatives(grammar: Grammar, words: Candidate[], entries: Entry[]): void {
+    words.forEach(({ opensSentence, readings }, index) => {
+        if (!opensSentence && grammar.relatives.has(entries[index].lemma)) {
+            const pos = RELATIVE_AFTER[entries[index - 1].pos];
+            entries[index] = readings.find(({ entry }) => entry.pos === pos)?.entry ?? entries[index];
+        }
+    });
 }

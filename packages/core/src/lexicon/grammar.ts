@@ -14,6 +14,8 @@ export interface Grammar {
     markerMeetsVerb: boolean;
     /** Words that a verb follows. */
     beforeVerb: Set<string>;
+    /** Conjunctions that are relative pronouns after a noun. */
+    relatives: Set<string>;
     /** Endings as sung or typed, and as a dictionary spells them. */
     sung: Swap[];
     /** Words that attach to the end of another. */
@@ -64,6 +66,7 @@ const WRITTEN: Record<Language, Written> = {
         links: '->-',
     },
     es: {
+        relatives: 'que',
         beforeVerb: 'yo tú me te se nos le les no',
         sung: "ao>ado aos>ados ío>ido á>ada a'o>ado '>s,r,d,do,da ->s",
         clitics: 'selo sela melo mela telo tela nos los las les me te se lo la le',
@@ -72,6 +75,7 @@ const WRITTEN: Record<Language, Written> = {
             'amente>o mente>- ito>o,- ita>a cito>- cita>- illo>o illa>a ísimo>o,e ísima>o ado>ar ido>er,ir ción>r miento>r dor>r idad>o,- nte>r able>ar oso>o,a ero>o,a ista>o,a,ismo ico>ía,o ar>arse,o,a er>erse ir>irse',
     },
     fr: {
+        relatives: 'que',
         beforeVerb: "je j' tu il elle on ils elles ne n' me m' te t' se s' qui",
         sung: "'>e",
         prefixes: 're ré r',
@@ -91,6 +95,7 @@ const WRITTEN: Record<Language, Written> = {
             'ab an auf aus ein mit nach vor weg zu zurück durch hin her los raus rein rum um weiter zusammen fest vorbei statt teil dar',
     },
     it: {
+        relatives: 'che',
         beforeVerb: 'io tu mi ti si ci vi non ne',
         sung: "'>e,o,a,i ->e,o,no",
         clitics: 'glielo melo telo cene sene gli mi ti si ci vi lo la li le ne',
@@ -99,6 +104,7 @@ const WRITTEN: Record<Language, Written> = {
             'amente>o emente>e mente>e,- ino>o,e ina>a etto>o etta>a issimo>o,e ato>are uto>ere ito>ire zione>re mento>re tore>re ità>o,e nte>re abile>are oso>o,a ista>o,a,ismo ico>ia,o re>rsi',
     },
     pt: {
+        relatives: 'que',
         beforeVerb: 'eu tu ele ela você nós me te se lhe não',
         sung: "á>ar ê>er,or í>ir ô>ou,or '>r,s",
         prefixes: 're super',
@@ -249,6 +255,7 @@ export function grammarOf(lang: Language): Grammar {
         prepositionTakesVerb: PREPOSITION_TAKES_VERB.includes(lang),
         markerMeetsVerb: MARKER_MEETS_VERB.includes(lang),
         beforeVerb: new Set(list(written.beforeVerb)),
+        relatives: new Set(list(written.relatives)),
         sung: swaps(written.sung),
         clitics: list(written.clitics),
         verbClitics: lang === 'es' || lang === 'it',
