@@ -176,6 +176,17 @@ it('reads “que” as a pronoun after a noun, and as a conjunction after a verb
     expect(lemmas('pt', 'a casa que eu vi')).toBe('o casa que eu ver');
 });
 
+it('tells “i” from Danish “I”, and “sie” from German “Sie”, by the capital', () => {
+    expect(lemmas('da', 'Han kom i går')).toMatch(/^han komme i /);
+    expect(lemmas('da', 'Hvor bor I nu')).toBe('hvor bo I nu');
+    expect(lemmas('de', 'Wo wohnen Sie')).toBe('wo wohnen Sie');
+    expect(lemmas('de', 'Wo wohnen sie')).toBe('wo wohnen sie');
+});
+
+it('shows two senses of one English word when their notes tell them apart', () => {
+    expect(lexicon('cs').lookUpLemma('zavolat').meaning).toMatch(/^call[^;]*; call \(/);
+});
+
 describe('a word that no dictionary has', () => {
     const last = (lang, line) => lexicon(lang).lookUpLine(line).at(-1);
 

@@ -21,12 +21,18 @@ export interface Translator {
 
 const MOST_SENSES = 2;
 
-/** A second sense is dropped where it would repeat the first. */
+/** A second sense is dropped where it would repeat the first. One with a note of its own is no repeat. */
 function joinSenses(meanings: (string | undefined)[]): string {
     const found = meanings.filter((meaning): meaning is string => Boolean(meaning));
     const words = found.map((meaning) => [...headwordsOf(meaning), meaning]);
     return found
-        .filter((_, index) => !words.slice(0, index).flat().includes(words[index][0]))
+        .filter(
+            (meaning, index) =>
+                !words
+                    .slice(0, index)
+                    .flat()
+                    .includes(meaning.includes('(') ? meaning : words[index][0]),
+        )
         .slice(0, MOST_SENSES)
         .join('; ');
 }

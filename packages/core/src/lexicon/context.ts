@@ -87,7 +87,7 @@ export function isCased(words: Candidate[]): boolean {
     return words.some((word) => word.capitalised) && words.some((word) => !word.capitalised);
 }
 
-function capitalOdds(lang: Language, word: Candidate, pos: PartOfSpeech, cased: boolean): number {
+function capitalOdds(lang: Language, word: Candidate, { lemma, pos }: Entry, cased: boolean): number {
     if (!cased || (word.capitalised && word.opensSentence)) {
         return pos === 'PROPN' ? 0.2 : 1;
     }
@@ -96,6 +96,9 @@ function capitalOdds(lang: Language, word: Candidate, pos: PartOfSpeech, cased: 
     }
     if (lang === 'de' && pos === 'NOUN') {
         return word.capitalised ? 200 : 0.01;
+    }
+    if ((lang === 'da' && lemma === 'I') || (lang === 'de' && lemma === 'Sie')) {
+        return word.capitalised ? 10 : 0.1;
     }
     return 1;
 }
@@ -126,7 +129,7 @@ export function chooseReadings(words: Candidate[], lang: Language, grammar: Gram
                 }
             }
             const odds =
-                capitalOdds(lang, word, pos, cased) *
+                capitalOdds(lang, word, entry, cased) *
                 (cued && (pos === 'VERB' || pos === 'AUX') ? AFTER_VERB_CUE : 1) *
                 (closes ? (AT_END[pos] ?? 1) : 1) *
                 (word.opensClause && !closes && grammar.articles && pos === 'NOUN' ? BARE_NOUN : 1);
