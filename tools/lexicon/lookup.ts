@@ -28,6 +28,9 @@ process.stdin.on('data', (chunk: Buffer) => {
     }
 });
 
+// A reader such as `head` may stop early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+
 const lexicon = createLexicon(buildPack(lang, native));
 for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     const words = lexicon.lookUpLine(line).map(({ surface, lemma, pos, rank, meaning }) => {
