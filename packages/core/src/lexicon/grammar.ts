@@ -92,7 +92,7 @@ const WRITTEN: Record<Language, Written> = {
             'in>- chen>-,e lein>- ung>en,n heit>- keit>- er>en,- end>en t>en lich>-,en,e ig>-,e isch>-,ie,ik bar>en',
         links: '->-,e,en s>- n>- en>- es>- e>-',
         particles:
-            'ab an auf aus ein mit nach vor weg zu zurück durch hin her los raus rein rum um weiter zusammen fest vorbei statt teil dar',
+            'ab an auf aus ein mit nach vor weg zu zurück durch hin her los raus rein rum um unter weiter zusammen fest vorbei statt teil dar',
     },
     it: {
         relatives: 'che',
