@@ -187,6 +187,15 @@ it('shows two senses of one English word when their notes tell them apart', () =
     expect(lexicon('cs').lookUpLemma('zavolat').meaning).toMatch(/^call[^;]*; call \(/);
 });
 
+it('reads a word that a hyphen ties to a Portuguese verb as a pronoun', () => {
+    expect(lexicon('pt').lookUpLine('ela levanta-se e sai')[2].pos).toBe('PRON');
+    expect(lexicon('pt').lookUpLine('se eu pudesse')[0].pos).toBe('SCONJ');
+});
+
+it('keeps a rare form that the core lists, though accents would make it a common word', () => {
+    expect(lemmas('cs', 'u kamen')).toBe('u kamna');
+});
+
 describe('a word that no dictionary has', () => {
     const last = (lang, line) => lexicon(lang).lookUpLine(line).at(-1);
 

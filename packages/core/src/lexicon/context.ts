@@ -13,6 +13,8 @@ export interface Candidate {
     opensClause: boolean;
     /** Any word would take a capital here. */
     opensSentence: boolean;
+    /** A hyphen ties it to the word before. */
+    attached: boolean;
     readings: Reading[];
 }
 
@@ -60,6 +62,8 @@ const AFTER: Partial<Record<PartOfSpeech, Odds>> = {
 };
 const AT_END: Odds = { DET: 0.1, ADP: 0.3, CCONJ: 0.2, SCONJ: 0.2, NOUN: 1.5, ADJ: 0.7 };
 const AFTER_VERB_CUE = 4;
+/** In Portuguese `diz-se` the second word is no conjunction. */
+const ATTACHED_PRONOUN = 20;
 const BARE_NOUN = 0.35;
 /** Readings' weights are estimates, and surer than they should be. */
 const EVENNESS = 0.75;
@@ -131,6 +135,7 @@ export function chooseReadings(words: Candidate[], lang: Language, grammar: Gram
             const odds =
                 capitalOdds(lang, word, entry, cased) *
                 (cued && (pos === 'VERB' || pos === 'AUX') ? AFTER_VERB_CUE : 1) *
+                (word.attached && lang === 'pt' && pos === 'PRON' ? ATTACHED_PRONOUN : 1) *
                 (closes ? (AT_END[pos] ?? 1) : 1) *
                 (word.opensClause && !closes && grammar.articles && pos === 'NOUN' ? BARE_NOUN : 1);
             return { entry, before, score: best + Math.log(weight ** EVENNESS * odds) };

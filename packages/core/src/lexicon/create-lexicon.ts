@@ -70,6 +70,7 @@ export function createLexicon(pack: Pack): Lexicon {
                 capitalised: surface[0] !== form[0] && surface[0] !== surface[0].toLowerCase(),
                 opensClause: gap !== ' ' && CLAUSE_BREAK.test(gap),
                 opensSentence: gap !== ' ' && SENTENCE_BREAK.test(gap),
+                attached: gap === '-',
                 readings: clipped ? readClipped(form) : read(form),
             };
         });

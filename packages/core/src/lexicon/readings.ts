@@ -188,14 +188,15 @@ function unlistedReadings(pack: Pack, grammar: Grammar, form: string): Reading[]
 
 function plainReadings(pack: Pack, grammar: Grammar, form: string): Reading[] {
     const listed = listedReadings(pack, form);
+    const inCore = () => findItems(pack.core, form).length > 0;
     // The tables take an Indonesian passive to its root, which may mean something else.
-    const toRoot = pack.lang === 'id' && listed[0]?.entry.lemma !== form && findItems(pack.core, form).length === 0;
+    const toRoot = pack.lang === 'id' && listed[0]?.entry.lemma !== form && !inCore();
     const verbs =
         toRoot || !isMeant(listed) ? [...prefixedVerb(pack, grammar, form), ...beforeClitic(pack, grammar, form)] : [];
     if (verbs.length > 0) {
         return verbs;
     }
-    if (isMeant(listed) && rarity(listed[0].entry) < RARE_RANK) {
+    if (isMeant(listed) && (rarity(listed[0].entry) < RARE_RANK || inCore())) {
         return listed;
     }
     if (!isMeant(listed) && form.length < 20 && VOCABLE.test(form)) {
