@@ -196,6 +196,12 @@ it('keeps a rare form that the core lists, though accents would make it a common
     expect(lemmas('cs', 'u kamen')).toBe('u kamna');
 });
 
+it('reads an article before a possessive, and a preposition before an article', () => {
+    expect(lexicon('it').lookUpLine('sei la mia vita')[1].pos).toBe('DET');
+    expect(lexicon('pt').lookUpLine('dou a minha vida')[1].pos).toBe('DET');
+    expect(lexicon('pt').lookUpLine('vou a uma festa')[1].pos).toBe('ADP');
+});
+
 describe('a word that no dictionary has', () => {
     const last = (lang, line) => lexicon(lang).lookUpLine(line).at(-1);
 

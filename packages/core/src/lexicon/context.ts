@@ -68,7 +68,10 @@ const BARE_NOUN = 0.35;
 /** Readings' weights are estimates, and surer than they should be. */
 const EVENNESS = 0.75;
 
-function afterOdds(grammar: Grammar, before: PartOfSpeech, pos: PartOfSpeech): number {
+function afterOdds(grammar: Grammar, before: PartOfSpeech, pos: PartOfSpeech, form: string): number {
+    if (before === 'DET' && grammar.afterArticle.has(form)) {
+        return 3;
+    }
     if (grammar.adjectiveLast) {
         if (pos === 'ADJ' && (before === 'NOUN' || before === 'DET' || before === 'ADP')) {
             return before === 'NOUN' ? 2.2 : 0.6;
@@ -126,7 +129,8 @@ export function chooseReadings(words: Candidate[], lang: Language, grammar: Gram
             let before: Path | null = null;
             let best = 0;
             for (const path of previous) {
-                const score = path.score + (word.opensClause ? 0 : Math.log(afterOdds(grammar, path.entry.pos, pos)));
+                const score =
+                    path.score + (word.opensClause ? 0 : Math.log(afterOdds(grammar, path.entry.pos, pos, word.form)));
                 if (before === null || score > best) {
                     before = path;
                     best = score;

@@ -14,6 +14,8 @@ export interface Grammar {
     markerMeetsVerb: boolean;
     /** Words that a verb follows. */
     beforeVerb: Set<string>;
+    /** Possessives that an article goes before. */
+    afterArticle: Set<string>;
     /** Conjunctions that are relative pronouns after a noun. */
     relatives: Set<string>;
     /** Endings as sung or typed, and as a dictionary spells them. */
@@ -95,6 +97,8 @@ const WRITTEN: Record<Language, Written> = {
             'ab an auf aus ein mit nach vor weg zu zurück durch hin her los raus rein rum um unter weiter zusammen fest vorbei statt teil dar',
     },
     it: {
+        afterArticle:
+            'mio mia miei mie tuo tua tuoi tue suo sua suoi sue nostro nostra nostri nostre vostro vostra vostri vostre loro',
         relatives: 'che',
         beforeVerb: 'io tu mi ti si ci vi non ne',
         sung: "'>e,o,a,i ->e,o,no",
@@ -104,6 +108,7 @@ const WRITTEN: Record<Language, Written> = {
             'amente>o emente>e mente>e,- ino>o,e ina>a etto>o etta>a issimo>o,e ato>are uto>ere ito>ire zione>re mento>re tore>re ità>o,e nte>re abile>are oso>o,a ista>o,a,ismo ico>ia,o re>rsi',
     },
     pt: {
+        afterArticle: 'meu minha meus minhas teu tua teus tuas seu sua seus suas nosso nossa nossos nossas vosso vossa',
         relatives: 'que',
         beforeVerb: 'eu tu ele ela você nós me te se lhe não',
         sung: "á>ar ê>er,or í>ir ô>ou,or '>r,s",
@@ -255,6 +260,7 @@ export function grammarOf(lang: Language): Grammar {
         prepositionTakesVerb: PREPOSITION_TAKES_VERB.includes(lang),
         markerMeetsVerb: MARKER_MEETS_VERB.includes(lang),
         beforeVerb: new Set(list(written.beforeVerb)),
+        afterArticle: new Set(list(written.afterArticle)),
         relatives: new Set(list(written.relatives)),
         sung: swaps(written.sung),
         clitics: list(written.clitics),
