@@ -19,7 +19,7 @@ import type { CoreEntry, Gloss } from '@song/core/lexicon/written';
 import { sha256 } from '../hash';
 import { type Compiled, readCompiled } from './compiled';
 import { loadSenses } from './content';
-import { expressionTable } from './expressions';
+import { expressionTable, unhyphenated } from './expressions';
 import { formsWithHeadwords } from './headword-forms';
 import { createTranslator, type Links, type Translator } from './translate';
 import { loadWritten } from './written';
@@ -129,6 +129,6 @@ export function buildPack(lang: Language, native: Language): Pack {
     const pack: Pack = { lang, native, version: '', credits, vocable, ...tables };
     pack.core = coreTable(pack, known, core, translator);
     pack.forms = formsWithHeadwords({ ...pack, core: NOT_YET }, glosses);
-    pack.expressions = expressionTable(pack, expressions, translator);
+    pack.expressions = expressionTable(pack, [...expressions, ...unhyphenated(glosses)], translator);
     return { ...pack, version: sha256(encodePack(pack)).slice(0, 12) };
 }

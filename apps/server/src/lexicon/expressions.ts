@@ -7,6 +7,13 @@ import { foldForm } from '@song/core/text/fold';
 
 import type { Translator } from './translate';
 
+/** People type `après midi` for après-midi. */
+export function unhyphenated(glosses: Gloss[]): Gloss[] {
+    return glosses
+        .filter(({ lemma }) => /^\p{L}+(-\p{L}+)+$/u.test(lemma))
+        .map((gloss) => ({ ...gloss, lemma: gloss.lemma.replaceAll('-', ' ') }));
+}
+
 /** Takes a pack that is whole but for this table, and splits each expression as that pack splits a line. */
 export function expressionTable(pack: Pack, expressions: Gloss[], translator: Translator): Table {
     const lexicon = createLexicon(pack);

@@ -202,6 +202,19 @@ it('reads an article before a possessive, and a preposition before an article', 
     expect(lexicon('pt').lookUpLine('vou a uma festa')[1].pos).toBe('ADP');
 });
 
+it('reads Greek “της” after a noun as a possessive, unless a noun follows', () => {
+    expect(lemmas('el', 'στο σπίτι της')).toMatch(/ της$/);
+    expect(lemmas('el', 'το φως της νύχτας')).toBe('ο φως ο νύχτα');
+});
+
+it('explains a hyphenated word that is typed with a space', () => {
+    expect(lexicon('fr').lookUpLine('cet après midi')[1].meaning).toContain('après midi = afternoon');
+});
+
+it('shows that a compound’s first part is unknown', () => {
+    expect(lexicon('fi').lookUpLine('zorvaryhmä')[0].meaning).toBe('… + group');
+});
+
 describe('a word that no dictionary has', () => {
     const last = (lang, line) => lexicon(lang).lookUpLine(line).at(-1);
 

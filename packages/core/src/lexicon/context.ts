@@ -152,15 +152,3 @@ export function chooseReadings(words: Candidate[], lang: Language, grammar: Gram
     }
     return entries.reverse();
 }
-
-const RELATIVE_AFTER: Partial<Record<PartOfSpeech, PartOfSpeech>> = { NOUN: 'PRON', PROPN: 'PRON', VERB: 'SCONJ' };
-
-/** `que` is a pronoun after a noun and a conjunction after a verb. As odds, this would sway the word before it too. */
-export function readRelatives(grammar: Grammar, words: Candidate[], entries: Entry[]): void {
-    words.forEach(({ opensSentence, readings }, index) => {
-        if (!opensSentence && grammar.relatives.has(entries[index].lemma)) {
-            const pos = RELATIVE_AFTER[entries[index - 1].pos];
-            entries[index] = readings.find(({ entry }) => entry.pos === pos)?.entry ?? entries[index];
-        }
-    });
-}

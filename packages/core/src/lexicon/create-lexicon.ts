@@ -1,7 +1,7 @@
 // Word lookup over a pack: the same code in the app, on the server and in the tools.
 import { foldForm, normalise } from '../text/fold';
 import { tokenise } from '../text/tokenise';
-import { type Candidate, chooseReadings, isCased, readRelatives } from './context';
+import { type Candidate, chooseReadings, isCased } from './context';
 import { explainExpressions } from './expressions';
 import { grammarOf } from './grammar';
 import { joinPhrasalVerbs, joinSeparableVerbs } from './joined';
@@ -10,6 +10,7 @@ import { type Pack, tableKey } from './pack';
 import { contractedReadings, readingsOf } from './readings';
 import { rarity, withRelatedMeaning } from './related';
 import { rootOf } from './roots';
+import { readPossessives, readRelatives } from './small-words';
 import { entriesAt, listedReadings, type Reading } from './tables';
 import type { Entry, Lexicon, Word } from './types';
 
@@ -76,6 +77,7 @@ export function createLexicon(pack: Pack): Lexicon {
         });
         const entries = chooseReadings(words, lang, grammar);
         readRelatives(grammar, words, entries);
+        readPossessives(grammar, words, entries);
         if (grammar.particles.size > 0) {
             joinSeparableVerbs(pack, grammar, words, entries);
         }

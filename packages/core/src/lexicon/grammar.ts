@@ -16,6 +16,8 @@ export interface Grammar {
     beforeVerb: Set<string>;
     /** Possessives that an article goes before. */
     afterArticle: Set<string>;
+    /** Possessives that follow their noun, and are spelled like an article. */
+    afterNoun: Set<string>;
     /** Conjunctions that are relative pronouns after a noun. */
     relatives: Set<string>;
     /** Endings as sung or typed, and as a dictionary spells them. */
@@ -199,6 +201,7 @@ const WRITTEN: Record<Language, Written> = {
             'are>a ere>e,ea ire>i at>a it>i ut>e,ea ător>a itor>i itate>- ație>a esc>- ește>esc ic>ie os>-,ă uț>- uță>ă',
     },
     el: {
+        afterNoun: 'του της τους',
         beforeVerb: 'να θα δεν δε μην μη ας',
         sung: "'>ε,α,ο,ου,ι,αι",
         prefixes: 'ξανα επανα συν προ',
@@ -261,6 +264,7 @@ export function grammarOf(lang: Language): Grammar {
         markerMeetsVerb: MARKER_MEETS_VERB.includes(lang),
         beforeVerb: new Set(list(written.beforeVerb)),
         afterArticle: new Set(list(written.afterArticle)),
+        afterNoun: new Set(list(written.afterNoun)),
         relatives: new Set(list(written.relatives)),
         sung: swaps(written.sung),
         clitics: list(written.clitics),

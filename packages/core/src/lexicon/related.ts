@@ -67,7 +67,7 @@ function borrow(entry: Entry, sources: Entry[]): Entry {
 }
 
 export function withCompoundMeaning(entry: Entry, { first, last }: Compound): Entry {
-    return borrow(entry, first ? [first, last] : [last]);
+    return borrow(entry, [first ?? { ...last, meaning: '…' }, last]);
 }
 
 export function withRelatedMeaning(pack: Pack, grammar: Grammar, entry: Entry): Entry {
