@@ -23,18 +23,16 @@ const MOST_SENSES = 2;
 
 /** A second sense is dropped where it would repeat the first. One with a note of its own is no repeat. */
 function joinSenses(meanings: (string | undefined)[]): string {
-    const found = meanings.filter((meaning): meaning is string => Boolean(meaning));
-    const words = found.map((meaning) => [...headwordsOf(meaning), meaning]);
-    return found
-        .filter(
-            (meaning, index) =>
-                !words
-                    .slice(0, index)
-                    .flat()
-                    .includes(meaning.includes('(') ? meaning : words[index][0]),
-        )
-        .slice(0, MOST_SENSES)
-        .join('; ');
+    const seen = new Set<string>();
+    const kept: string[] = [];
+    for (const meaning of meanings.filter((each): each is string => Boolean(each))) {
+        const words = [...headwordsOf(meaning), meaning];
+        if (!seen.has(meaning.includes('(') ? meaning : words[0])) {
+            kept.push(meaning);
+        }
+        words.forEach((word) => seen.add(word));
+    }
+    return kept.slice(0, MOST_SENSES).join('; ');
 }
 
 function approximate(meaning: string | undefined): Meaning | undefined {

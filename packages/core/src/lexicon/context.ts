@@ -117,8 +117,7 @@ interface Path {
 }
 
 /** The likeliest sequence of readings (Viterbi). */
-export function chooseReadings(words: Candidate[], lang: Language, grammar: Grammar): Entry[] {
-    const cased = isCased(words);
+export function chooseReadings(words: Candidate[], lang: Language, grammar: Grammar, cased: boolean): Entry[] {
     let paths: Path[] = [];
     words.forEach((word, index) => {
         const cued = !word.opensClause && grammar.beforeVerb.has(words[index - 1].form);

@@ -75,14 +75,14 @@ export function createLexicon(pack: Pack): Lexicon {
                 readings: clipped ? readClipped(form) : read(form),
             };
         });
-        const entries = chooseReadings(words, lang, grammar);
+        const cased = isCased(words);
+        const entries = chooseReadings(words, lang, grammar, cased);
         readRelatives(grammar, words, entries);
         readPossessives(grammar, words, entries);
         if (grammar.particles.size > 0) {
             joinSeparableVerbs(pack, grammar, words, entries);
         }
         joinPhrasalVerbs(pack, grammar, words, entries);
-        const cased = isCased(words);
         const explained = entries.map((entry, index) => asName(explain(entry), words[index], lang, cased));
         explainExpressions(pack, grammar, words, explained);
         return tokens.map(({ surface, offset }, index) => {
